@@ -1,0 +1,5 @@
+import type { RouteTable } from './route';
+
+export const commentEvents = {};
+
+export const commentRoutes = {} satisfies RouteTable;

@@ -1,0 +1,18 @@
+import type { z } from 'zod';
+import { commentEvents } from './comment';
+import { conversationEvents } from './conversation';
+import { notificationEvents } from './notification';
+import { updateEvents } from './update';
+
+export const serverEvents = {
+  ...conversationEvents,
+  ...updateEvents,
+  ...commentEvents,
+  ...notificationEvents,
+};
+
+export type ServerEventName = keyof typeof serverEvents;
+export type ServerEvent<N extends ServerEventName> = z.output<(typeof serverEvents)[N]>;
+
+/** The listener map that socket.io takes as a type argument. */
+export type ServerEvents = { [N in ServerEventName]: (payload: ServerEvent<N>) => void };

@@ -1,0 +1,5 @@
+import type { RouteTable } from './route';
+
+export const updateEvents = {};
+
+export const updateRoutes = {} satisfies RouteTable;
