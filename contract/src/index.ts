@@ -24,4 +24,5 @@ export * from './routes';
 export * from './startup';
 export * from './system';
 export * from './update';
+export * from './upload-loop';
 export * from './wording';

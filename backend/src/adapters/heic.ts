@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { Worker } from 'node:worker_threads';
 import sharp from 'sharp';
 
@@ -12,6 +13,7 @@ interface Pixels {
 
 /** Gives an upright, nearly lossless JPEG for sharp, which cannot decode HEIC itself. */
 export async function decodeHeic(file: string, colourProfile?: Buffer): Promise<Buffer> {
+  if (isCutShort(await readFile(file))) throw new Error('The HEIC file ends inside a box.');
   const worker = new Worker(new URL('./heic.worker.ts', import.meta.url), { workerData: file });
   try {
     const signal = AbortSignal.timeout(TIME_LIMIT_MS);
@@ -35,4 +37,18 @@ function withProfile(jpeg: Buffer, profile: Buffer): Buffer {
   const marker = Buffer.from([0xff, 0xe2, 0, 0]);
   marker.writeUInt16BE(label.length + 2, 2);
   return Buffer.concat([jpeg.subarray(0, 2), marker, label, jpeg.subarray(2)]);
+}
+
+/** libheif paints missing tiles black without complaint, so the boxes' lengths are added up. */
+function isCutShort(file: Buffer): boolean {
+  let offset = 0;
+  while (offset + 16 <= file.length) {
+    const short = file.readUInt32BE(offset);
+    const length = short === 1 ? Number(file.readBigUInt64BE(offset + 8)) : short;
+    if (length === 0) return false;
+    if (offset + length > file.length)
+      return file.toString('latin1', offset + 4, offset + 8) === 'mdat';
+    offset += length;
+  }
+  return false;
 }

@@ -1,9 +1,10 @@
 import { mkdir, mkdtempDisposable } from 'node:fs/promises';
 import path from 'node:path';
+import { LONGEST_VIDEO_SEC } from '@founder-video/contract';
 import { guardedInput, runTool } from './ffmpeg';
 import { MediaRefusal } from './media-refusal';
 import { placeholderOf, writePoster } from './poster';
-import { DAMAGED_VIDEO, LONGEST_VIDEO_SEC, probeVideo, type SourceVideo } from './video-probe';
+import { DAMAGED_VIDEO, probeVideo, type SourceVideo } from './video-probe';
 
 export const VIDEO_FILES = { high: '720.mp4', low: '360.mp4', poster: 'poster.webp' } as const;
 
@@ -20,8 +21,8 @@ const HIGH = { side: 720, crf: 24, video: 1250, ceiling: 2000, audio: 80, hertz:
 const LOW = { side: 360, crf: 25, video: 400, ceiling: 500, audio: 40, hertz: 24_000 };
 type Quality = typeof HIGH;
 
-/** The first key frame may cost this many seconds of the rate, which bounds the wait for it. */
-const OPENING_BURST_SEC = 0.35;
+/** The opening may run this far ahead of the rate, which bounds the wait for the first frame. */
+const OPENING_BURST_SEC = 0.6;
 const POSTER_CANDIDATES = 12;
 
 /** Writes `VIDEO_FILES` into `folder`. Throws `MediaRefusal` when the input is at fault. */
@@ -107,7 +108,7 @@ function encoding({ audioIndex, durationSec }: SourceVideo, quality: Quality): s
   const indexKbit = 12 + 8 * durationSec;
   const affordable = (quality.ceiling - quality.audio * 1.1) * durationSec - indexKbit;
   const withinCeiling = affordable / (durationSec + OPENING_BURST_SEC);
-  const rate = `${Math.floor(Math.max(30, Math.min(quality.video, withinCeiling)))}k`;
+  const rate = `${Math.floor(Math.max(quality.video / 4, Math.min(quality.video, withinCeiling)))}k`;
   const sound = [
     ...['-map', `0:${audioIndex}`, '-c:a', 'aac', '-b:a', `${quality.audio}k`],
     ...['-ar', String(quality.hertz), '-ac', quality === HIGH ? '2' : '1'],
@@ -121,7 +122,7 @@ function encoding({ audioIndex, durationSec }: SourceVideo, quality: Quality): s
     ...['-color_range', 'tv', ...(audioIndex === undefined ? [] : sound)],
     // No tags, and no SEI units, which carry the camera's and the encoder's notes.
     ...['-map_metadata', '-1', '-map_chapters', '-1', '-bsf:v', 'filter_units=remove_types=6'],
-    ...['-fflags', '+bitexact', '-flags:a', '+bitexact', '-metadata:s', 'encoder='],
+    ...['-fflags', '+bitexact', '-flags:a', '+bitexact'],
     // Index first; quarter-second chunks make it a fraction of the size of one chunk a frame.
     ...['-movflags', '+faststart', '-chunk_duration', '250000'],
   ];

@@ -1,15 +1,12 @@
+import { LONGEST_VIDEO_SEC, MEDIA_REFUSALS } from '@founder-video/contract';
+import { fileTypeFromFile } from 'file-type';
 import { AUDIO_CODECS, guardedInput, MAX_VIDEO_PIXELS, runTool, VIDEO_CODECS } from './ffmpeg';
 import { MediaRefusal } from './media-refusal';
-
-const MAX_SECONDS = 60;
-/** A clip that a phone calls 60 s probes as 60.1 s. */
-export const LONGEST_VIDEO_SEC = MAX_SECONDS + 0.5;
 
 export const DAMAGED_VIDEO = 'This video is cut short or damaged. Save it again and retry.';
 const NOT_A_VIDEO = "This file isn't a video we can read. Use an MP4, MOV or WebM file.";
 const UNREADABLE_CODEC =
   "We can't read this video's format. Save it as H.264 or HEVC with AAC sound.";
-const TOO_LONG = `This video is too long. The limit is ${MAX_SECONDS} seconds.`;
 const TOO_MANY_PIXELS = 'This video has too many pixels. The limit is 8K (8192 × 4320).';
 
 export interface SourceVideo {
@@ -52,10 +49,19 @@ interface Report {
 
 /** Judges a file by its bytes, without decoding it, and refuses what we do not take. */
 export async function probeVideo(file: string, signal?: AbortSignal): Promise<SourceVideo> {
+  const container = await fileTypeFromFile(file);
+  if (!container?.mime.startsWith('video/')) throw new MediaRefusal(NOT_A_VIDEO);
+
   const { succeeded, output, complaints } = await runTool(
     'ffprobe',
     [
-      ...['-of', 'json=compact=1', '-show_streams', '-read_intervals', `%+${MAX_SECONDS + 5}`],
+      ...[
+        '-of',
+        'json=compact=1',
+        '-show_streams',
+        '-read_intervals',
+        `%+${LONGEST_VIDEO_SEC + 5}`,
+      ],
       ...['-show_entries', 'format=duration:packet=stream_index,pts_time,duration_time,flags'],
       ...guardedInput(file),
     ],
@@ -82,7 +88,7 @@ export async function probeVideo(file: string, signal?: AbortSignal): Promise<So
   const shown = packets.filter((packet) => packet.pts_time && !packet.flags.includes('D'));
   const frames = shown.filter((packet) => packet.stream_index === video.index);
   const durationSec = spanOf(shown);
-  if (durationSec > LONGEST_VIDEO_SEC) throw new MediaRefusal(TOO_LONG);
+  if (durationSec > LONGEST_VIDEO_SEC) throw new MediaRefusal(MEDIA_REFUSALS.tooLong);
   const missingSec = Number(format.duration ?? 0) - durationSec;
   if (!video.width || frames.length === 0 || missingSec > 2) throw new MediaRefusal(DAMAGED_VIDEO);
 
