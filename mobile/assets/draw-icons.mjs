@@ -15,7 +15,7 @@ const mark = (color, scale) => `
     <path d="M-6 -11 L12 0 L-6 11 Z" stroke="black" stroke-width="6" stroke-linejoin="round"/>
   </mask>
   <g transform="scale(${scale})" fill="${color}">
-    <rect x="-38" y="-35" width="50" height="72" rx="14" opacity="0.35" transform="rotate(-12)"/>
+    <path d="M-2 -35 H-24 a14 14 0 0 0 -14 14 V23 a14 14 0 0 0 14 14 H-14 Z" opacity="0.35" transform="rotate(-12)"/>
     <g transform="translate(9 0) rotate(7)">
       <rect x="-28" y="-41" width="56" height="82" rx="16" mask="url(#play)"/>
     </g>

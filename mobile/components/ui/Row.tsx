@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import type { SwitchProps } from './Switch';
+import { SwitchTrack } from './SwitchTrack';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+interface RowLabelProps {
+  icon?: IconName;
+  label: string;
+  detail?: string;
+  danger?: boolean;
+}
+
+const rowLayout = 'min-h-14 flex-row items-center gap-3 py-2';
+
+function RowLabel({ icon, label, detail, danger }: RowLabelProps) {
+  const tone = danger ? 'danger' : 'ink';
+  return (
+    <>
+      {icon && (
+        <View className="size-10 items-center justify-center rounded-xl bg-soft">
+          <Icon name={icon} tone={tone} />
+        </View>
+      )}
+      <View className="flex-1">
+        <Text weight="semibold" tone={tone}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+interface RowProps extends RowLabelProps {
+  value?: string;
+  /** Replaces the chevron; `null` leaves it out. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+export function Row({ value, trailing, onPress, disabled, ...label }: RowProps) {
+  const chevron = onPress && <Icon name="chevron-forward" size={18} tone="muted" />;
+  const contents = (
+    <>
+      <RowLabel {...label} />
+      {value ? (
+        <Text variant="small" tone="muted" numberOfLines={1} className="max-w-[35%]">
+          {value}
+        </Text>
+      ) : null}
+      {trailing === undefined ? chevron : trailing}
+    </>
+  );
+  return onPress ? (
+    <Tap onPress={onPress} disabled={disabled} className={rowLayout}>
+      {contents}
+    </Tap>
+  ) : (
+    <View className={rowLayout}>{contents}</View>
+  );
+}
+
+export function SwitchRow({
+  value,
+  onValueChange,
+  disabled,
+  ...label
+}: RowLabelProps & SwitchProps) {
+  return (
+    <Tap
+      role="switch"
+      aria-label={label.label}
+      accessibilityHint={label.detail}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onValueChange(!value)}
+      className={rowLayout}
+    >
+      <RowLabel {...label} />
+      <SwitchTrack value={value} />
+    </Tap>
+  );
+}

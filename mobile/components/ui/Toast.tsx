@@ -1,0 +1,36 @@
+import { Snackbar } from 'react-native-paper';
+import { useColors } from '@/design/theme';
+import { fonts, radii, sizes } from '@/design/tokens';
+import { useIsLocked } from '@/store/lock';
+import { dismissToast, useOverlay } from '@/store/overlay';
+
+export function Toast({ position }: { position: { top: number } | { bottom: number } }) {
+  const toast = useOverlay((state) => state.toast);
+  const locked = useIsLocked();
+  const { line } = useColors();
+  if (!toast || locked) return null;
+  return (
+    <Snackbar
+      key={toast.id}
+      visible
+      onDismiss={dismissToast}
+      duration={toast.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
+      action={
+        toast.action && {
+          label: toast.action.label,
+          onPress: () => toast.action?.onPress(),
+          labelStyle: { fontFamily: fonts.bold },
+        }
+      }
+      wrapperStyle={{ bottom: 'auto', maxWidth: sizes.column, alignSelf: 'center', ...position }}
+      style={{
+        marginHorizontal: sizes.gutter,
+        borderRadius: radii.control,
+        borderWidth: 1,
+        borderColor: line,
+      }}
+    >
+      {toast.message}
+    </Snackbar>
+  );
+}
