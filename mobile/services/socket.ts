@@ -1,0 +1,64 @@
+import type { ServerEventName, ServerEvents } from '@founder-video/contract';
+import { io } from 'socket.io-client';
+import { createListeners } from './listeners';
+import { noteServerAnswered, noteServerSilent, onChanceToReconnect } from './network';
+import { refreshQueries, refreshRoute } from './routeCache';
+import { serverUrl } from './serverAddress';
+
+const FIRST_RETRY_MS = 1_000;
+const LONGEST_RETRY_MS = 30_000;
+
+const listeners = createListeners<ServerEvents>();
+
+/** Listeners outlive connections and sign-ins. Returns the function that removes this one. */
+export const onServerEvent = listeners.add;
+
+/** Keeps a socket open for this sign-in until the returned function is called. */
+export function startSocket(token: string): () => void {
+  const socket = io(serverUrl, {
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+    reconnectionDelay: FIRST_RETRY_MS,
+    reconnectionDelayMax: LONGEST_RETRY_MS,
+  });
+  let rejections = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function reconnectNow(): void {
+    clearTimeout(retryTimer);
+    // Disconnecting first cuts short the wait that socket.io's own backoff is in.
+    if (!socket.connected) socket.disconnect().connect();
+  }
+
+  /** socket.io stays away once the server has turned it away, though the cause may pass. */
+  function handleRejection(): void {
+    // If the sign-in has ended, this call's 401 signs the app out.
+    void refreshRoute('getMe');
+    clearTimeout(retryTimer);
+    const delay = Math.min(FIRST_RETRY_MS * 2 ** rejections++, LONGEST_RETRY_MS);
+    retryTimer = setTimeout(reconnectNow, delay);
+  }
+
+  socket.onAny((name: ServerEventName, payload: unknown) => listeners.tell(name, payload));
+  socket.on('connect', () => {
+    rejections = 0;
+    noteServerAnswered();
+    // Events are not replayed, so whatever was read before this moment may have missed some.
+    void refreshQueries({ predicate: (query) => query.meta?.live === true });
+  });
+  socket.on('connect_error', () => {
+    if (!socket.active) handleRejection();
+  });
+  socket.on('disconnect', (reason) => {
+    if (reason === 'io server disconnect') handleRejection();
+    else if (socket.active) noteServerSilent();
+  });
+  const stopWatchingNetwork = onChanceToReconnect(reconnectNow);
+
+  return () => {
+    clearTimeout(retryTimer);
+    stopWatchingNetwork();
+    socket.disconnect();
+  };
+}
