@@ -1,0 +1,100 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { Button, Spinner, Text } from '@/components/ui';
+import { useColors } from '@/design/theme';
+import type { PagedQuery } from '@/hooks/useRouteQuery';
+import { messageOf } from '@/services/apiError';
+import { QueryState } from './QueryState';
+
+interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
+  query: PagedQuery<unknown>;
+  /** Rows to draw in place of the query's own, such as those with pending ones added. */
+  items?: readonly Item[];
+  empty: ReactNode;
+  skeleton?: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+type Rows<Item> = { query: PagedQuery<Item> } | { items: readonly Item[] };
+
+const idOf = (item: unknown) => (item as { id: string }).id;
+
+function NextPageState({ query }: { query: PagedQuery<unknown> }) {
+  if (query.isFetchingNextPage) {
+    return (
+      <View className="items-center p-4">
+        <Spinner />
+      </View>
+    );
+  }
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <View className="items-center gap-2 p-4">
+      <Text variant="small" tone="muted" className="text-center">
+        {messageOf(query.error)}
+      </Text>
+      <Button label="Retry" variant="secondary" size="sm" onPress={() => query.fetchNextPage()} />
+    </View>
+  );
+}
+
+/** A paged route as a list. Its header stays while the rows load, fail or are empty. */
+export function PagedList<Item>({
+  query,
+  items = query.items as Item[],
+  empty,
+  skeleton,
+  ref,
+  contentContainerStyle,
+  ...list
+}: PagedListProps<Item> & Rows<Item>) {
+  const colors = useColors();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const [isPulled, setIsPulled] = useState(false);
+  useScrollToTop(listRef);
+  useImperativeHandle(ref, () => listRef.current as FlashListRef<Item>);
+
+  function refresh() {
+    void query.refetch().finally(() => setIsPulled(false));
+    setIsPulled(true);
+  }
+
+  async function loadMore() {
+    // Asking for a page during a refetch would cancel the refetch, so it is awaited first.
+    if (!query.hasNextPage) return;
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={idOf}
+      keyboardShouldPersistTaps="handled"
+      // New rows belong at the top of the screen, not hidden above it.
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: 80 }}
+      contentContainerStyle={[items.length === 0 && { flexGrow: 1 }, contentContainerStyle]}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      refreshControl={
+        <RefreshControl
+          refreshing={isPulled && !query.isPaused}
+          onRefresh={refresh}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.raised}
+        />
+      }
+      ListEmptyComponent={
+        <QueryState query={query} skeleton={skeleton}>
+          {() => empty}
+        </QueryState>
+      }
+      ListFooterComponent={<NextPageState query={query} />}
+      {...list}
+    />
+  );
+}

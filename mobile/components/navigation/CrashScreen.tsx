@@ -1,0 +1,11 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { ErrorState, Screen } from '@/components/ui';
+
+/** Takes the place of a screen that threw, or whose code could not be loaded. */
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  return (
+    <Screen>
+      <ErrorState message="This screen could not be shown." onRetry={() => void retry()} />
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { Fragment, useEffect, useState, type PropsWithChildren } from 'react';
+import { useReturnPath } from '@/store/returnPath';
+import { useSession } from '@/store/session';
+
+/** Sends a signed-out visitor to Welcome, and remembers the link that they came for. */
+export function RequireSignIn({ children }: PropsWithChildren) {
+  const accountId = useSession((session) => session.user?.id);
+  const href = useUnstableGlobalHref();
+  // The screen on which someone signs out is not where the next person should start.
+  const [wantedPath] = useState(accountId ? null : href);
+
+  useEffect(() => {
+    useReturnPath.setState({ path: wantedPath });
+  }, [wantedPath]);
+
+  return accountId ? <Fragment key={accountId}>{children}</Fragment> : <Redirect href="/welcome" />;
+}

@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+import { Icon, Tap, Text } from '@/components/ui';
+import type { TabName } from '@/utils/roleRoutes';
+
+const TABS = {
+  discover: { label: 'Discover', icon: 'play-circle' },
+  feed: { label: 'Feed', icon: 'newspaper' },
+  messages: { label: 'Messages', icon: 'chatbubble-ellipses' },
+  interests: { label: 'My interests', icon: 'bookmark' },
+  settings: { label: 'Settings', icon: 'settings' },
+  updates: { label: 'Updates', icon: 'newspaper' },
+  followers: { label: 'Followers', icon: 'people' },
+  review: { label: 'Review', icon: 'clipboard' },
+  reports: { label: 'Reports', icon: 'flag' },
+  inbox: { label: 'Inbox', icon: 'file-tray-full' },
+} as const satisfies Record<TabName, { label: string; icon: string }>;
+
+/** The bar has a fixed height, as the platforms' own do, so its text barely grows. */
+const MAX_TEXT_SCALE = 1.2;
+
+interface TabButtonProps {
+  name: TabName;
+  selected: boolean;
+  badge?: number;
+  onPress: () => void;
+}
+
+export function TabButton({ name, selected, badge = 0, onPress }: TabButtonProps) {
+  const { label, icon } = TABS[name];
+  const tone = selected ? 'accent' : 'secondary';
+  return (
+    <Tap
+      role="tab"
+      aria-selected={selected}
+      aria-label={badge > 0 ? `${label}, ${badge} new` : label}
+      onPress={onPress}
+      className="flex-1 items-center justify-center gap-1"
+    >
+      <View>
+        <Icon name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />
+        {badge > 0 && (
+          <View className="absolute -top-1.5 left-4 h-[18px] min-w-[18px] items-center justify-center rounded-full bg-accent px-1">
+            <Text variant="detail" weight="bold" tone="onAccent" allowFontScaling={false}>
+              {badge > 99 ? '99+' : badge}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text
+        variant="detail"
+        weight="semibold"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      >
+        {label}
+      </Text>
+    </Tap>
+  );
+}

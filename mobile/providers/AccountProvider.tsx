@@ -1,0 +1,18 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import type { PropsWithChildren } from 'react';
+import { useConnection } from '@/hooks/useConnection';
+import { queryClient } from '@/services/queryClient';
+import { savedCacheOptions } from '@/services/savedCache';
+import { useUser } from '@/store/session';
+
+/** What runs for as long as one account is signed in. */
+export function AccountProvider({ children }: PropsWithChildren) {
+  const user = useUser();
+  useConnection();
+
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={savedCacheOptions(user)}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}
