@@ -1,0 +1,51 @@
+import { installPackages } from './lib/install.mjs';
+import { startPostgres } from './lib/postgres.mjs';
+import { announce, main, run } from './lib/run.mjs';
+import { requirePrograms } from './lib/system-programs.mjs';
+import { buildWeb } from './lib/web-build.mjs';
+
+async function serverTests(env) {
+  await requirePrograms('ffmpeg');
+  await run('bun', ['test'], { cwd: 'backend', env });
+}
+
+const steps = {
+  format: () => run('prettier', ['--check', '--cache', '.']),
+  lint: () => run('eslint', ['--max-warnings=0', '.']),
+  types: async () => {
+    for (const workspace of ['contract', 'backend', 'mobile']) await run('tsc', ['-p', workspace]);
+  },
+  server: () => serverTests({ TEST_DATABASE_URL: '' }),
+  postgres: async () => {
+    const postgres = await startPostgres();
+    await serverTests({ TEST_DATABASE_URL: postgres.url }).finally(postgres.stop);
+  },
+  app: async () => {
+    await requirePrograms('ffmpeg');
+    await run('jest', [], { cwd: 'mobile' });
+  },
+  browser: async () => {
+    await requirePrograms('ffmpeg', 'chromium');
+    await buildWeb();
+    await run('playwright', ['test']);
+  },
+};
+
+await main(async () => {
+  const asked = process.argv.slice(2);
+  const unknown = asked.find((name) => !Object.hasOwn(steps, name));
+  if (unknown)
+    throw new Error(`No step "${unknown}". Choose from: ${Object.keys(steps).join(', ')}.`);
+  await installPackages();
+
+  const report = [];
+  for (const name of asked.length > 0 ? asked : Object.keys(steps)) {
+    announce(`Checking: ${name}`);
+    const startedAt = Date.now();
+    const error = await steps[name]().catch((failure) => failure);
+    const seconds = Math.round((Date.now() - startedAt) / 1000);
+    report.push(`${error ? '✗' : '✓'} ${name} (${seconds} s) ${error?.message ?? ''}`);
+    if (error) process.exitCode = 1;
+  }
+  console.log(`\n${report.join('\n')}`);
+});
