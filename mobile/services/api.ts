@@ -64,8 +64,9 @@ export async function api<N extends RouteName>(
     if (!axios.isAxiosError(cause) || cause.code === 'ERR_CANCELED') throw cause;
     const error = toApiError(cause);
     if (error.status === null || error.status >= 502) noteServerSilent();
-    // A late 401 for an earlier sign-in says nothing about the present one.
-    if (error.status === 401 && token && token === useSession.getState().token) void endSession();
+    // Neither a wrong password nor a late 401 for an earlier sign-in ends the present one.
+    const isTokenRefused = error.status === 401 && error.code !== 'wrong_credentials';
+    if (isTokenRefused && token && token === useSession.getState().token) void endSession();
     throw error;
   }
 }
