@@ -32,7 +32,10 @@ export const MEDIA_REFUSALS = {
   empty: 'This file is empty.',
   tooLarge: `This file is too large. The limit is ${LIMITS.mediaBytes / 2 ** 20} MB.`,
   tooLong: `This video is too long. The limit is ${LIMITS.videoSeconds} seconds.`,
+  tooMany: `An update can have at most ${LIMITS.updateMedia} photos and videos.`,
 } as const;
+
+export const PHOTO_LONGEST_SIDE = 2048;
 
 /** Small enough that a dropped connection costs seconds, large enough to keep a fast one busy. */
 export const UPLOAD_PART_BYTES = 2 * 2 ** 20;

@@ -1,5 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
+import { PHOTO_LONGEST_SIDE } from '@founder-video/contract';
 import sharp, { type Metadata } from 'sharp';
 import { decodeHeic } from './heic';
 import { MediaRefusal } from './media-refusal';
@@ -7,7 +8,6 @@ import { placeholderOf } from './poster';
 
 export const PHOTO_FILE = 'photo.jpg';
 
-const LONGEST_SIDE = 2048;
 const MAX_MEGAPIXELS = 65;
 const NOT_A_PHOTO = "This file isn't a photo we can read. Use a JPEG, PNG, WebP or HEIC file.";
 const DAMAGED_PHOTO = 'This photo is cut short or damaged. Save it again and retry.';
@@ -56,7 +56,7 @@ async function toJpeg(input: string, header: Metadata) {
   const readable = header.compression === 'hevc' ? await decodeHeic(input, header.icc) : input;
   // Many phones write JPEGs that raise harmless warnings.
   return sharp(readable, { failOn: 'error', autoOrient: true })
-    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .resize(PHOTO_LONGEST_SIDE, PHOTO_LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 82, progressive: true })
     .timeout({ seconds: 120 })

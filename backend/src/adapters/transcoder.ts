@@ -114,7 +114,7 @@ function encoding({ audioIndex, durationSec }: SourceVideo, quality: Quality): s
     ...['-ar', String(quality.hertz), '-ac', quality === HIGH ? '2' : '1'],
   ];
   return [
-    ...['-c:v', 'libx264', '-preset', 'veryfast', '-crf', String(quality.crf), '-g', '90'],
+    ...['-c:v', 'libx264', '-preset', 'veryfast', '-crf', String(quality.crf), '-g', '60'],
     ...['-maxrate', rate, '-bufsize', rate, '-x264-params', `vbv-init=${OPENING_BURST_SEC}`],
     // B-frames would add eight bytes a frame to the index, which a slow link pays for first.
     ...(quality === LOW ? ['-bf', '0'] : []),
