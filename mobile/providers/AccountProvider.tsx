@@ -1,6 +1,7 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { PropsWithChildren } from 'react';
 import { useConnection } from '@/hooks/useConnection';
+import { useRestoredUploads } from '@/hooks/useRestoredUploads';
 import { queryClient } from '@/services/queryClient';
 import { savedCacheOptions } from '@/services/savedCache';
 import { useUser } from '@/store/session';
@@ -9,6 +10,7 @@ import { useUser } from '@/store/session';
 export function AccountProvider({ children }: PropsWithChildren) {
   const user = useUser();
   useConnection();
+  useRestoredUploads();
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={savedCacheOptions(user)}>
