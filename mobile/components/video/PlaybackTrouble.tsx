@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { Button, Icon, Text } from '@/components/ui';
+import { colors } from '@/design/tokens';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePlayback } from '@/hooks/usePlayback';
+import type { Playback } from '@/services/video/Playback';
+import type { Video } from '@/utils/playback/video';
+
+/** A spinner while a video waits for data, and Retry once it has failed. */
+export function PlaybackTrouble({ video, playback }: { video: Video; playback: Playback }) {
+  const stalled = usePlayback(playback, video, (state) => state.stalled);
+  const failed = usePlayback(playback, video, (state) => state.failed);
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (isOnline && playback.state.failed) playback.reload();
+  }, [isOnline, playback]);
+
+  if (!stalled && !failed) return null;
+  return (
+    <View pointerEvents="box-none" className="absolute inset-0 items-center justify-center p-4">
+      {failed ? (
+        <View role="alert" className="items-center gap-3 rounded-card bg-black/75 px-6 py-5">
+          <Icon
+            name={isOnline ? 'videocam-off-outline' : 'cloud-offline-outline'}
+            size={28}
+            tone="white"
+          />
+          <Text tone="white" weight="semibold" className="text-center">
+            {isOnline ? "This video couldn't be played." : 'Videos need a connection.'}
+          </Text>
+          <Button label="Retry" icon="refresh" size="sm" onPress={() => playback.reload()} />
+        </View>
+      ) : (
+        <View pointerEvents="none" className="rounded-full bg-black/50 p-3">
+          <ActivityIndicator
+            aria-label="Loading the video"
+            size="large"
+            color={colors.dark.white}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

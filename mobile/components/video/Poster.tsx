@@ -1,0 +1,26 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+import { absoluteUrl } from '@/services/serverAddress';
+import type { Video } from '@/utils/playback/video';
+
+interface PosterProps {
+  video: Pick<Video, 'posterUrl' | 'placeholder'>;
+  /** Shows only the inline placeholder, which costs the link nothing. */
+  deferred?: boolean;
+}
+
+/** Covers its parent. */
+export function Poster({ video, deferred = false }: PosterProps) {
+  return (
+    <Image
+      source={deferred ? null : absoluteUrl(video.posterUrl)}
+      placeholder={video.placeholder}
+      placeholderContentFit="cover"
+      contentFit="cover"
+      recyclingKey={video.posterUrl}
+      accessibilityLabel=""
+      accessible={false}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
