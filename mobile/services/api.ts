@@ -18,6 +18,8 @@ export interface CallOptions extends Pick<AxiosRequestConfig, 'signal' | 'onUplo
   timeoutMs?: number;
   /** The body of a multipart route. */
   form?: FormData;
+  /** Of a sign-in whose session has not started yet. */
+  token?: string;
 }
 
 const http = axios.create({ baseURL: `${serverUrl}/api` });
@@ -38,12 +40,12 @@ function toApiError({ response, code }: AxiosError): ApiError {
 export async function api<N extends RouteName>(
   name: N,
   input?: RouteInput<N>,
-  { timeoutMs = DEFAULT_TIMEOUT_MS, form, ...options }: CallOptions = {},
+  { timeoutMs = DEFAULT_TIMEOUT_MS, form, token: ownToken, ...options }: CallOptions = {},
 ): Promise<RouteOutput<N>> {
   const { params, query, body } = (input ?? {}) as Partial<
     Record<'params' | 'query' | 'body', Record<string, unknown>>
   >;
-  const { token } = useSession.getState();
+  const token = ownToken ?? useSession.getState().token;
   try {
     const response = await http.request<RouteOutput<N>>({
       method: routes[name].method,

@@ -14,7 +14,7 @@ import { useScheme } from '@/design/theme';
 import { ThemeScope } from '@/design/ThemeScope';
 import { sizes } from '@/design/tokens';
 import { useLatest } from '@/hooks/useLatest';
-import { useIsLocked } from '@/store/lock';
+import { useIsCovered, useIsLocked } from '@/store/lock';
 import { AboveKeyboard } from './AboveKeyboard';
 
 const SLIDE_MS = 220;
@@ -42,6 +42,7 @@ export function SheetFrame({
 }: PropsWithChildren<SheetFrameProps>) {
   const scheme = useScheme();
   const locked = useIsLocked();
+  const covered = useIsCovered();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const duration = useReducedMotion() ? 1 : SLIDE_MS;
@@ -80,7 +81,7 @@ export function SheetFrame({
       style={{ margin: 0 }}
     >
       {/* In a browser the window sits outside the app's colour variables. */}
-      <ThemeScope scheme={scheme}>
+      <ThemeScope scheme={scheme} style={{ opacity: covered ? 0 : 1 }}>
         <AboveKeyboard bottomInset={insets.bottom}>
           <Pressable
             aria-hidden

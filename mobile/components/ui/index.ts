@@ -26,6 +26,7 @@ export { SegmentedControl } from './SegmentedControl';
 export { Sheet, type SheetProps } from './Sheet';
 export { Skeleton, SkeletonRows } from './Skeleton';
 export { Spinner } from './Spinner';
+export { SubmitButton } from './SubmitButton';
 export { Switch } from './Switch';
 export { Tap } from './Tap';
 export { Text, type TextProps, type Tone } from './Text';
