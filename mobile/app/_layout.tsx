@@ -1,5 +1,6 @@
 import '@/global.css';
 import { Stack } from 'expo-router';
+import { LockGate } from '@/components/lock/LockGate';
 import { CrashScreen } from '@/components/navigation/CrashScreen';
 import { AppProvider } from '@/providers/AppProvider';
 
@@ -8,7 +9,9 @@ export const unstable_settings = { screenErrorBoundary: CrashScreen };
 export default function RootLayout() {
   return (
     <AppProvider>
-      <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+      <LockGate>
+        <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+      </LockGate>
     </AppProvider>
   );
 }

@@ -3,6 +3,7 @@ import { useDraftStore } from '@/store/drafts';
 import { useOutboxStore } from '@/store/outbox';
 import { useReturnPath } from '@/store/returnPath';
 import { endSession, restoreSession } from '@/store/session';
+import { restoreLock } from './lock';
 
 function whenActive(): Promise<void> {
   return new Promise((resolve) => {
@@ -18,6 +19,7 @@ async function restoreSessionOnceUnlocked(): Promise<void> {
   const wasActive = AppState.currentState === 'active';
   try {
     await restoreSession();
+    await restoreLock();
   } catch {
     // In front, the phone is unlocked, so the saved sign-in is damaged. Behind, it is merely locked.
     if (wasActive) return endSession();

@@ -1,8 +1,34 @@
 import { create } from 'zustand';
+import type { PasscodeHash } from '@/services/passcodeHash';
+import { useSession } from './session';
 
-export const useLock = create<{ locked: boolean }>(() => ({ locked: false }));
+/** Kept in the keychain and never sent anywhere. */
+export interface LocalLock {
+  version: 1;
+  passcodeHash: PasscodeHash;
+  biometricsEnabled: boolean;
+  failedAttempts: number;
+  /** Milliseconds since 1970. */
+  lockedUntil: number | null;
+}
 
-/** True while the passcode screen hides the app: nothing may play or open above it. */
+interface LockState {
+  stage: 'setup' | 'locked' | 'open';
+  saved: LocalLock | null;
+  /** When the app went to the background, while it is there. */
+  leftAt: number | null;
+}
+
+export const useLock = create<LockState>(() => ({ stage: 'setup', saved: null, leftAt: null }));
+
+/** True while a passcode screen hides the app: nothing may play, open or count as seen. */
 export function useIsLocked(): boolean {
-  return useLock((state) => state.locked);
+  const isSignedIn = useSession((session) => session.user !== null);
+  return useLock((lock) => lock.stage !== 'open') && isSignedIn;
+}
+
+/** True in the background, so that the first frame on return shows nothing before the lock does. */
+export function useIsCovered(): boolean {
+  const isSignedIn = useSession((session) => session.user !== null);
+  return useLock((lock) => lock.leftAt !== null) && isSignedIn;
 }

@@ -1,0 +1,1 @@
+export { ChangePasscodeScreen as default } from '@/components/lock/ChangePasscodeScreen';

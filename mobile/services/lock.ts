@@ -1,0 +1,93 @@
+import type { AppStateStatus } from 'react-native';
+import { useLock, type LocalLock } from '@/store/lock';
+import { onSessionEnd, useSession } from '@/store/session';
+import { hashPasscode, matchesHash } from './passcodeHash';
+import { secureStorage } from './secureStorage';
+
+export const PASSCODE_LENGTH = 6;
+export const FREE_TRIES = 5;
+export const WAIT_MS = 60_000;
+export const AWAY_MINUTES = 5;
+
+const KEY = 'lock';
+const NO_FAILURES = { failedAttempts: 0, lockedUntil: null };
+
+async function save(saved: LocalLock): Promise<void> {
+  const { user } = useSession.getState();
+  if (!user) return;
+  await secureStorage.set(KEY, JSON.stringify(saved));
+  // A sign-out during the write must not hand this passcode to the next account.
+  if (useSession.getState().user?.id === user.id) useLock.setState({ saved });
+}
+
+async function change(changes: Partial<LocalLock>): Promise<void> {
+  const { saved } = useLock.getState();
+  if (saved) await save({ ...saved, ...changes });
+}
+
+async function forget(): Promise<void> {
+  useLock.setState({ stage: 'setup', saved: null });
+  // The token is deleted first: an app killed in between must not reopen signed in with no passcode.
+  await Promise.resolve();
+  await secureStorage.remove(KEY);
+}
+
+onSessionEnd(() => void forget());
+
+/** Runs at launch, once the session is read. It rejects while the phone itself is locked. */
+export async function restoreLock(): Promise<void> {
+  if (!useSession.getState().user) return forget();
+  const text = await secureStorage.get(KEY);
+  const saved = text ? (JSON.parse(text) as LocalLock) : null;
+  useLock.setState({ stage: saved ? 'locked' : 'setup', saved, leftAt: null });
+}
+
+export async function setPasscode(passcode: string): Promise<void> {
+  const passcodeHash = await hashPasscode(passcode);
+  const biometricsEnabled = useLock.getState().saved?.biometricsEnabled ?? false;
+  await save({ version: 1, passcodeHash, biometricsEnabled, ...NO_FAILURES });
+}
+
+export function setBiometricsEnabled(biometricsEnabled: boolean): Promise<void> {
+  return change({ biometricsEnabled });
+}
+
+export function remainingWaitMs(): number {
+  const { saved } = useLock.getState();
+  const remaining = Math.max(0, (saved?.lockedUntil ?? 0) - Date.now());
+  // A clock that was set back would otherwise turn the minute into hours.
+  if (remaining > WAIT_MS) void change({ lockedUntil: Date.now() + WAIT_MS });
+  return Math.min(remaining, WAIT_MS);
+}
+
+/** From the fifth wrong try on, each one starts a new wait. */
+export async function checkPasscode(passcode: string): Promise<boolean> {
+  const { saved } = useLock.getState();
+  if (!saved || remainingWaitMs() > 0) return false;
+
+  const isRight = await matchesHash(passcode, saved.passcodeHash);
+  const failedAttempts = saved.failedAttempts + 1;
+  const lockedUntil = failedAttempts >= FREE_TRIES ? Date.now() + WAIT_MS : null;
+  // Saved before the answer shows, so that killing the app does not undo a wrong try.
+  await change(isRight ? NO_FAILURES : { failedAttempts, lockedUntil });
+  return isRight;
+}
+
+export function unlock(): void {
+  const { saved } = useLock.getState();
+  if (!saved) return;
+  useLock.setState({ stage: 'open' });
+  if (saved.failedAttempts > 0) void change(NO_FAILURES);
+}
+
+/** Only `background` starts the clock: a Face ID prompt makes the app `inactive`. */
+export function noteAppState(state: AppStateStatus): void {
+  const { leftAt, saved, stage } = useLock.getState();
+  if (state === 'background') useLock.setState({ leftAt: leftAt ?? Date.now() });
+  if (state !== 'active' || leftAt === null) return;
+
+  const awayMs = Date.now() - leftAt;
+  // Less than nothing means that the clock was set back, and says nothing about the time away.
+  const mustLock = saved !== null && (awayMs > AWAY_MINUTES * 60_000 || awayMs < 0);
+  useLock.setState({ leftAt: null, stage: mustLock ? 'locked' : stage });
+}
