@@ -1,5 +1,7 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { PropsWithChildren } from 'react';
+import { PushListener } from '@/components/settings/PushListener';
+import { SuspendedScreen } from '@/components/settings/SuspendedScreen';
 import { useConnection } from '@/hooks/useConnection';
 import { useRestoredUploads } from '@/hooks/useRestoredUploads';
 import { queryClient } from '@/services/queryClient';
@@ -14,7 +16,8 @@ export function AccountProvider({ children }: PropsWithChildren) {
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={savedCacheOptions(user)}>
-      {children}
+      {user.status === 'suspended' ? <SuspendedScreen /> : children}
+      {user.status === 'active' && <PushListener />}
     </PersistQueryClientProvider>
   );
 }

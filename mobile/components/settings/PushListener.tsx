@@ -1,0 +1,7 @@
+import { usePushes } from '@/hooks/useNotifications';
+
+/** A component of its own, so that a change of route redraws nothing else. */
+export function PushListener() {
+  usePushes();
+  return null;
+}

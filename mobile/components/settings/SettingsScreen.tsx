@@ -1,0 +1,42 @@
+import { router, useScrollToTop } from 'expo-router';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { Header, Screen, SegmentedControl } from '@/components/ui';
+import { setAppearance, useAppearance } from '@/design/appearance';
+import { AccountActions } from './AccountActions';
+import { AccountCard } from './AccountCard';
+import { NotificationSettings } from './NotificationSettings';
+import { SecuritySettings } from './SecuritySettings';
+import { SettingsGroup } from './SettingsGroup';
+
+const APPEARANCES = [
+  { value: 'dark', label: 'Dark' },
+  { value: 'light', label: 'Light' },
+  { value: 'system', label: 'System' },
+] as const;
+
+export function SettingsScreen() {
+  const appearance = useAppearance((state) => state.appearance);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+
+  return (
+    <Screen tab scroll scrollRef={scrollRef} header={<Header title="Settings" />}>
+      <AccountCard />
+      <NotificationSettings />
+      <SecuritySettings />
+      <SettingsGroup title="Appearance">
+        <SegmentedControl
+          label="Appearance"
+          options={APPEARANCES}
+          value={appearance}
+          onChange={setAppearance}
+          className="mt-2"
+        />
+      </SettingsGroup>
+      <SettingsGroup title="Account">
+        <AccountActions onCloseAccount={() => router.push('/account/close')} />
+      </SettingsGroup>
+    </Screen>
+  );
+}
