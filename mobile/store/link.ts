@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { SpeedSamples } from '@/utils/playback/quality';
+import { onSessionEnd } from './session';
 
 const ADDRESSES_KEPT = 200;
 
@@ -26,3 +27,6 @@ export function noteFetch(address: string): boolean {
   useLink.setState({ fetched: [...fetched, address].slice(-ADDRESSES_KEPT) });
   return true;
 }
+
+// The addresses tell what someone watched.
+onSessionEnd(() => useLink.setState({ fetched: [] }));

@@ -48,7 +48,7 @@ const SAFE_LEAD_SEC = 1.5;
 export const holds = (player: Pick<PlayerState, 'video'>, video: Video | undefined): boolean =>
   video !== undefined && player.video?.urls.high === video.urls.high;
 
-function canShareLink(player: PlayerState, video: Video | undefined): boolean {
+export function canShareLink(player: PlayerState, video: Video | undefined): boolean {
   if (!video) return true;
   if (!holds(player, video)) return false;
   const wanted = Math.min(player.position + SAFE_LEAD_SEC, video.durationSec * 0.9);

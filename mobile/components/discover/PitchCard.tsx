@@ -1,0 +1,74 @@
+import type { StartupCard } from '@founder-video/contract';
+import { selectionAsync } from 'expo-haptics';
+import { memo, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { Captions } from '@/components/video/Captions';
+import { Picture } from '@/components/video/Picture';
+import { PlaybackTrouble } from '@/components/video/PlaybackTrouble';
+import { SeekBar } from '@/components/video/SeekBar';
+import { cn } from '@/design/cn';
+import type { Playback } from '@/services/video/Playback';
+import { toggleSound, useSound } from '@/store/sound';
+import type { Size, Video } from '@/utils/playback/video';
+import { CardButtons } from './CardButtons';
+import { CardFacts } from './CardFacts';
+import { Scrim } from './Scrim';
+
+const HOLD_AFTER_MS = 350;
+
+interface PitchCardProps {
+  card: StartupCard;
+  video: Video;
+  playback: Playback;
+  frame: Size;
+  hasPlayer: boolean;
+  deferPoster: boolean;
+  onHold: (isHeld: boolean) => void;
+}
+
+/** One startup in Discover. The three cards are recycled, so none keeps state about its startup. */
+export const PitchCard = memo(function PitchCard({ card, onHold, ...picture }: PitchCardProps) {
+  const { video, playback } = picture;
+  const muted = useSound((sound) => sound.muted);
+  const [isScrubbing, setIsScrubbing] = useState(false);
+
+  return (
+    <View className="flex-1 justify-end">
+      <Picture {...picture} />
+      {/* The header's sound button does the same for screen readers and keyboards. */}
+      <Pressable
+        testID="pitch-surface"
+        accessible={false}
+        tabIndex={-1}
+        delayLongPress={HOLD_AFTER_MS}
+        onPress={toggleSound}
+        onLongPress={() => {
+          onHold(true);
+          void selectionAsync();
+        }}
+        onPressOut={() => onHold(false)}
+        className="absolute inset-0"
+      />
+      <View
+        pointerEvents="box-none"
+        className={cn('z-10 flex-row items-end gap-2 pb-3 pl-4 pr-2', isScrubbing && 'opacity-0')}
+      >
+        <View pointerEvents="none" className="flex-1">
+          {muted && <Captions video={video} playback={playback} cues={card.captions} />}
+        </View>
+      </View>
+      <View pointerEvents="box-none">
+        <Scrim edge="bottom" />
+        <SeekBar video={video} playback={playback} onScrubbing={setIsScrubbing} />
+        <View
+          pointerEvents="box-none"
+          className={cn('gap-3 px-4 pb-7', isScrubbing && 'opacity-0')}
+        >
+          <CardFacts card={card} />
+          <CardButtons card={card} />
+        </View>
+      </View>
+      <PlaybackTrouble video={video} playback={playback} />
+    </View>
+  );
+});

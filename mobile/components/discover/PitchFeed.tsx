@@ -1,0 +1,124 @@
+import type { DiscoverFilters } from '@founder-video/contract';
+import { useScrollToTop } from 'expo-router';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { SEEK_STEP_SEC } from '@/components/video/SeekBar';
+import type { DiscoverFeed } from '@/hooks/discover';
+import { useDesktopInput } from '@/hooks/useDesktopInput';
+import { usePitchFeed } from '@/hooks/usePitchFeed';
+import { useIsScreenVisible } from '@/hooks/usePlayback';
+import { useOverlay } from '@/store/overlay';
+import { toggleSound, useSound } from '@/store/sound';
+import { filterLabels } from '@/utils/discoverFilters';
+import { playerIndexOf } from '@/utils/playback/schedule';
+import type { Size } from '@/utils/playback/video';
+import { FeedControls } from './FeedControls';
+import { LastPage } from './LastPage';
+import { PitchCard } from './PitchCard';
+import { SlidingPage } from './SlidingPage';
+
+const HELD_RATE = 2;
+
+interface PitchFeedProps {
+  feed: DiscoverFeed;
+  frame: Size;
+  /** The room on either side of the frame. */
+  sideRoom: number;
+  filters: DiscoverFilters;
+  onClearFilters: () => void;
+}
+
+export function PitchFeed({ feed, frame, sideRoom, filters, onClearFilters }: PitchFeedProps) {
+  const cards = feed.items;
+  const { width, height } = frame;
+  const visible = useIsScreenVisible();
+  const muted = useSound((sound) => sound.muted);
+  const hasSheetOpen = useOverlay((overlay) => overlay.sheets.length > 0);
+  const [isHeld, setIsHeld] = useState(false);
+
+  // With reduced motion nothing starts by itself, and the viewer's choice lasts from card to card.
+  const reducesMotion = useReducedMotion();
+  const [paused, setPaused] = useState(reducesMotion);
+  const togglePause = () => setPaused(!paused);
+  const { pool, pager, page, videos, mayLoadPosters } = usePitchFeed(
+    feed,
+    height,
+    useCallback(() => setPaused((wasPaused) => wasPaused && reducesMotion), [reducesMotion]),
+  );
+
+  useEffect(() => {
+    pool.configure({
+      visible,
+      muted,
+      paused: paused || hasSheetOpen,
+      rate: isHeld ? HELD_RATE : 1,
+    });
+  }, [hasSheetOpen, isHeld, muted, paused, pool, visible]);
+
+  const playback = pool.playbackAt(page);
+  useDesktopInput(visible && !hasSheetOpen, {
+    turn: pager.turn,
+    seekBy: (steps) => playback.seek(playback.state.position + steps * SEEK_STEP_SEC),
+    togglePause,
+    toggleSound,
+  });
+
+  const top = useRef({ scrollToTop: feed.restart });
+  useScrollToTop(top);
+
+  const cardFrame = useMemo(() => ({ width, height }), [width, height]);
+  // In player order, so that no view moves in the tree as the pages turn.
+  const nearPages = [page - 1, page, page + 1].sort((a, b) => playerIndexOf(a) - playerIndexOf(b));
+
+  return (
+    <>
+      <GestureDetector gesture={pager.gesture}>
+        <View collapsable={false} className="flex-1 overflow-hidden">
+          {nearPages.map((near) => {
+            const [card, video] = [cards[near], videos[near]];
+            return (
+              <SlidingPage
+                key={playerIndexOf(near)}
+                page={near}
+                isCurrent={near === page}
+                offset={pager.offset}
+                height={height}
+              >
+                {card && video && (
+                  <PitchCard
+                    card={card}
+                    video={video}
+                    playback={pool.playbackAt(near)}
+                    frame={cardFrame}
+                    // Another screen may need a player of its own.
+                    hasPlayer={visible || near === page}
+                    deferPoster={!mayLoadPosters}
+                    onHold={setIsHeld}
+                  />
+                )}
+                {near === cards.length && (
+                  <LastPage
+                    feed={feed}
+                    isFiltered={filterLabels(filters).length > 0}
+                    onClearFilters={onClearFilters}
+                  />
+                )}
+              </SlidingPage>
+            );
+          })}
+        </View>
+      </GestureDetector>
+      <FeedControls
+        card={cards[page]}
+        isFirst={page === 0}
+        paused={paused}
+        isHeld={isHeld}
+        sideRoom={sideRoom}
+        onTurn={pager.turn}
+        onTogglePause={togglePause}
+      />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { DiscoverFilters, StartupCard } from '@founder-video/contract';
+import { keepPreviousData, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { api } from '@/services/api';
+import { pagedKey } from '@/services/routeCache';
+import type { Playback } from '@/services/video/Playback';
+import { holds } from '@/utils/playback/schedule';
+import { videoOfPitch } from '@/utils/playback/video';
+import { usePagedRoute, useRouteQuery, type PagedQuery } from './useRouteQuery';
+
+const FRESH_FOR_MS = 5 * 60_000;
+const SEEN_AFTER_SEC = 2;
+
+export type DiscoverFeed = PagedQuery<StartupCard> & { restart: () => void };
+
+export function useDiscoverFeed(filters: DiscoverFilters): DiscoverFeed {
+  const queryClient = useQueryClient();
+  const input = { query: filters };
+  const feed = usePagedRoute('discover', input, {
+    live: false,
+    // Fetching "Not seen yet" again would take away the card that is being watched.
+    ...(filters.unseen ? { staleTime: Infinity, gcTime: 0 } : { staleTime: FRESH_FOR_MS }),
+  });
+  const restart = () =>
+    void queryClient.resetQueries({ queryKey: pagedKey('discover', input), exact: true });
+  return { ...feed, restart };
+}
+
+export function useStartupSearch(text: string): PagedQuery<StartupCard> {
+  return usePagedRoute('discover', { query: { q: text } }, { placeholderData: keepPreviousData });
+}
+
+export function useDiscoverCountries(enabled: boolean): UseQueryResult<{ countries: string[] }> {
+  return useRouteQuery('discoverCountries', undefined, { enabled });
+}
+
+/** Marks a pitch as seen once it has played for a moment. Flicking past it does not count. */
+export function useMarkSeen(card: StartupCard | undefined, playback: Playback): void {
+  const marked = useRef(new Set<string>()).current;
+
+  useEffect(() => {
+    if (!card || marked.has(card.id)) return;
+    const { id, durationSec } = card;
+    const video = videoOfPitch(card);
+    const unsubscribe = playback.store.subscribe((state) => {
+      if (!holds(state, video) || state.position < Math.min(SEEN_AFTER_SEC, durationSec / 2))
+        return;
+      unsubscribe();
+      marked.add(id);
+      // A mark that did not arrive is sent again at the next viewing.
+      api('markSeen', { params: { id } }).catch(() => marked.delete(id));
+    });
+    return unsubscribe;
+  }, [card, marked, playback]);
+}

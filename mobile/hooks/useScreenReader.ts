@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+/** Whether VoiceOver or TalkBack is on. A browser does not tell. */
+export function useScreenReader(): boolean {
+  const [isOn, setIsOn] = useState(false);
+
+  useEffect(() => {
+    if (Platform.OS === 'web') return;
+    void AccessibilityInfo.isScreenReaderEnabled().then(setIsOn);
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsOn);
+    return () => subscription.remove();
+  }, []);
+
+  return isOn;
+}
