@@ -1,0 +1,59 @@
+import { isAdult, LIMITS, WORDING, type RouteRequest } from '@founder-video/contract';
+import bcrypt from 'bcrypt';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import { users, type UserRow } from '../db/schema';
+import { fieldRefusal, Refusal } from '../utils/refusal';
+import { startSession, type NewSession } from './session.service';
+
+const BCRYPT_COST = 10;
+
+export const hashPassword = (password: string): Promise<string> =>
+  bcrypt.hash(password, BCRYPT_COST);
+
+// Compared against when there is no password, so that the answer takes as long.
+const UNMATCHABLE_HASH = bcrypt.genSaltSync(BCRYPT_COST).padEnd(60, '.');
+
+type SignUp = RouteRequest<'signUp'>['body'];
+type Membership = Pick<
+  typeof users.$inferInsert,
+  'role' | 'startupId' | 'displayName' | 'emailProvenAt'
+>;
+
+/** Every account, invited or not, is created here, behind the age gate. */
+export async function createAccount(
+  ctx: Context,
+  { email, password, birthDate, country }: SignUp,
+  membership: Membership,
+): Promise<UserRow> {
+  if (!isAdult(birthDate, ctx.now().toISOString().slice(0, 10))) {
+    throw fieldRefusal('invalid', 'birthDate', WORDING.underAge);
+  }
+  const passwordHash = await hashPassword(password);
+  const [user] = await ctx.db
+    .insert(users)
+    .values({ email, passwordHash, birthDate, country, ...membership })
+    .onConflictDoNothing()
+    .returning();
+  if (!user) throw fieldRefusal('conflict', 'email', 'This email address already has an account.');
+  return user;
+}
+
+export const signUp = async (ctx: Context, details: SignUp): Promise<NewSession> =>
+  startSession(ctx, await createAccount(ctx, details, { role: 'investor' }));
+
+export async function findByEmail(ctx: Context, email: string): Promise<UserRow | undefined> {
+  const [user] = await ctx.db.select().from(users).where(eq(users.email, email));
+  return user?.status === 'closing' ? undefined : user;
+}
+
+export async function signIn(ctx: Context, email: string, password: string): Promise<NewSession> {
+  await ctx.limiter.check('wrongPassword', email);
+  const user = await findByEmail(ctx, email);
+  const matches = await bcrypt.compare(password, user?.passwordHash ?? UNMATCHABLE_HASH);
+  if (user && matches && Buffer.byteLength(password) <= LIMITS.passwordMaxBytes) {
+    return startSession(ctx, user);
+  }
+  await ctx.limiter.consume('wrongPassword', email);
+  throw new Refusal('wrong_credentials', 'The email address or password is wrong.');
+}

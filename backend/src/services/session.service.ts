@@ -1,0 +1,92 @@
+import type { Role, UserStatus } from '@founder-video/contract';
+import { and, eq, lt, ne, sql, type SQL } from 'drizzle-orm';
+import jwt from 'jsonwebtoken';
+import type { Context } from '../context';
+import { prepared } from '../db/prepared';
+import { sessions, signInLinks, users, type UserRow } from '../db/schema';
+import { rooms } from '../socket/realtime';
+import { Refusal } from '../utils/refusal';
+
+const SESSION_SECONDS = 180 * 86_400;
+
+/** Who is asking. Read afresh on every request, so that no cache outlives a sign-out. */
+export interface Viewer {
+  id: string;
+  sessionId: string;
+  role: Role;
+  status: UserStatus;
+  country: string;
+  startupId: string | null;
+}
+
+export interface NewSession {
+  token: string;
+  user: UserRow;
+}
+
+const insertSession = prepared((db) =>
+  db.insert(sessions).values({ id: sql.placeholder('id'), userId: sql.placeholder('userId') }),
+);
+
+export const signToken = (ctx: Pick<Context, 'config'>, sessionId: string): string =>
+  jwt.sign({ sid: sessionId }, ctx.config.secret, { expiresIn: SESSION_SECONDS });
+
+export async function startSession(
+  ctx: Context,
+  user: UserRow,
+): Promise<NewSession & { sessionId: string }> {
+  const sessionId = crypto.randomUUID();
+  await insertSession(ctx, { id: sessionId, userId: user.id });
+  return { token: signToken(ctx, sessionId), user, sessionId };
+}
+
+const selectViewer = prepared((db) =>
+  db
+    .select({
+      id: users.id,
+      sessionId: sessions.id,
+      role: users.role,
+      status: users.status,
+      country: users.country,
+      startupId: users.startupId,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.id, sql.placeholder('sessionId')), ne(users.status, 'closing'))),
+);
+
+function sessionIdIn(ctx: Context, token: string): string | undefined {
+  try {
+    return (jwt.verify(token, ctx.config.secret, { algorithms: ['HS256'] }) as jwt.JwtPayload).sid;
+  } catch {
+    return undefined;
+  }
+}
+
+export async function authenticate(ctx: Context, token: string): Promise<Viewer> {
+  const sessionId = sessionIdIn(ctx, token);
+  const [viewer] = sessionId ? await selectViewer(ctx, { sessionId }) : [];
+  if (!viewer) throw new Refusal('signed_out', 'You are signed out. Sign in to continue.');
+  return viewer;
+}
+
+async function endSessionsWhere(ctx: Context, condition: SQL | undefined): Promise<void> {
+  const ended = await ctx.db.delete(sessions).where(condition).returning({ id: sessions.id });
+  ctx.realtime.disconnect(ended.map(({ id }) => rooms.session(id)));
+}
+
+export const endSession = (ctx: Context, sessionId: string): Promise<void> =>
+  endSessionsWhere(ctx, eq(sessions.id, sessionId));
+
+/** Signs a person out everywhere, sockets included. */
+export const endSessionsOf = (ctx: Context, userId: string, keptId?: string): Promise<void> =>
+  endSessionsWhere(
+    ctx,
+    and(eq(sessions.userId, userId), keptId ? ne(sessions.id, keptId) : undefined),
+  );
+
+export async function expireSessions(ctx: Context): Promise<void> {
+  const oldest = new Date(ctx.now().getTime() - SESSION_SECONDS * 1000);
+  await endSessionsWhere(ctx, lt(sessions.createdAt, oldest));
+  await ctx.db.delete(signInLinks).where(lt(signInLinks.expiresAt, ctx.now()));
+}

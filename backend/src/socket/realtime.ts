@@ -1,0 +1,39 @@
+import type { ServerEvent, ServerEventName } from '@founder-video/contract';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { Server } from 'socket.io';
+import type { Connection } from '../db/database';
+import type { Logger } from '../utils/log';
+
+/** The server puts each socket in its rooms; a client cannot choose them. */
+export const rooms = {
+  user: (userId: string): string => `user:${userId}`,
+  session: (sessionId: string): string => `session:${sessionId}`,
+  founders: (startupId: string): string => `founders:${startupId}`,
+  staff: 'staff',
+};
+
+/** Reaches sockets on every API process, from any process. */
+export class Realtime {
+  readonly io: Server;
+
+  constructor(connection: Connection, corsOrigin: string | undefined, log: Logger) {
+    this.io = new Server({
+      serveClient: false,
+      maxHttpBufferSize: 4096,
+      cors: corsOrigin ? { origin: corsOrigin } : undefined,
+    });
+    if (connection.engine === 'postgres') {
+      const errorHandler = (err: Error): void => log.warn({ err }, 'socket adapter failed');
+      this.io.adapter(createAdapter(connection.pool, { errorHandler }));
+    }
+  }
+
+  emit<Name extends ServerEventName>(to: string[], name: Name, payload: ServerEvent<Name>): void {
+    // To socket.io, no room means everyone.
+    if (to.length > 0) this.io.to(to).emit(name, payload);
+  }
+
+  disconnect(from: string[]): void {
+    if (from.length > 0) this.io.in(from).disconnectSockets(true);
+  }
+}
