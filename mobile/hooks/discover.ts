@@ -1,6 +1,6 @@
 import type { DiscoverFilters, StartupCard } from '@founder-video/contract';
 import { keepPreviousData, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { api } from '@/services/api';
 import { pagedKey } from '@/services/routeCache';
 import type { Playback } from '@/services/video/Playback';
@@ -23,7 +23,12 @@ export function useDiscoverFeed(filters: DiscoverFilters): DiscoverFeed {
   });
   const restart = () =>
     void queryClient.resetQueries({ queryKey: pagedKey('discover', input), exact: true });
-  return { ...feed, restart };
+  // A startup that stops being featured between two pages comes round again in the later one.
+  const items = useMemo(
+    () => [...new Map(feed.items.map((card) => [card.id, card])).values()],
+    [feed.items],
+  );
+  return { ...feed, items, restart };
 }
 
 export function useStartupSearch(text: string): PagedQuery<StartupCard> {

@@ -285,8 +285,11 @@ CREATE TABLE "startups" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"discover_order" bigint GENERATED ALWAYS AS (case when featured then coalesce(featured_rank, 1000000) - 9000000000000000
         else (extract(epoch from went_live_at at time zone 'UTC') * -1000)::bigint end) STORED,
-	"search_text" text GENERATED ALWAYS AS (fold_text(name || ' ' || tagline || ' ' || problem || ' ' || solution || ' ' || product
-        || ' ' || market || ' ' || traction)) STORED,
+	"search_name" text GENERATED ALWAYS AS (regexp_replace(fold_text(name), '[[:punct:][:space:]]', '', 'g')) STORED,
+	"search_heading" "tsvector" GENERATED ALWAYS AS (to_tsvector('simple',
+      regexp_replace(fold_text(name || ' ' || tagline), '[[:punct:]]', ' ', 'g'))) STORED,
+	"search_text" "tsvector" GENERATED ALWAYS AS (to_tsvector('simple',
+      regexp_replace(fold_text(name || ' ' || tagline || ' ' || problem || ' ' || solution || ' ' || product || ' ' || market || ' ' || traction), '[[:punct:]]', ' ', 'g'))) STORED,
 	CONSTRAINT "tagline_length" CHECK (char_length("startups"."tagline") <= 80),
 	CONSTRAINT "live_only_when_approved" CHECK ("startups"."status" <> 'live'
         or num_nulls("startups"."approved_at", "startups"."went_live_at", "startups"."pitch_media_id") = 0)
@@ -413,7 +416,10 @@ CREATE INDEX "profile_revisions_pitch_media_id_index" ON "profile_revisions" USI
 CREATE INDEX "startups_discover_order_id_index" ON "startups" USING btree ("discover_order","id") WHERE "startups"."status" = 'live';--> statement-breakpoint
 CREATE INDEX "startups_status_created_at_id_index" ON "startups" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "startups_pitch_media_id_index" ON "startups" USING btree ("pitch_media_id");--> statement-breakpoint
-CREATE INDEX "startups_search_index" ON "startups" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "startups_country_index" ON "startups" USING btree ("country") WHERE "startups"."status" = 'live';--> statement-breakpoint
+CREATE INDEX "startups_search_name_index" ON "startups" USING gin ("search_name" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "startups_search_heading_index" ON "startups" USING gin ("search_heading") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "startups_search_text_index" ON "startups" USING gin ("search_text") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "comments_update_id_created_at_id_index" ON "comments" USING btree ("update_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_parent_id_index" ON "comments" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "likes_user_id_created_at_update_id_index" ON "likes" USING btree ("user_id","created_at","update_id");--> statement-breakpoint

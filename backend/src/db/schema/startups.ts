@@ -13,6 +13,7 @@ import {
   boolean,
   char,
   check,
+  customType,
   date,
   index,
   integer,
@@ -34,6 +35,18 @@ export const stage = pgEnum('stage', STAGES);
 export const revisionState = pgEnum('revision_state', REVISION_STATES);
 
 const pitchMedia = () => uuid().references((): AnyPgColumn => media.id);
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+/** The words of some columns, without case or accents. Punctuation only ever separates words. */
+const wordsIn = (...columns: string[]) =>
+  tsvector().generatedAlwaysAs(
+    sql.raw(`to_tsvector('simple',
+      regexp_replace(fold_text(${columns.join(" || ' ' || ")}), '[[:punct:]]', ' ', 'g'))`),
+  );
+
+/** Profiles change rarely, and every search would otherwise read the list of pending changes. */
+const SEARCH_INDEX = { fastupdate: false };
 
 /** Once a startup has been live, these columns hold only what its founders approved. */
 export const startups = pgTable(
@@ -66,10 +79,12 @@ export const startups = pgTable(
       sql`case when featured then coalesce(featured_rank, 1000000) - 9000000000000000
         else (extract(epoch from went_live_at at time zone 'UTC') * -1000)::bigint end`,
     ),
-    searchText: text().generatedAlwaysAs(
-      sql`fold_text(name || ' ' || tagline || ' ' || problem || ' ' || solution || ' ' || product
-        || ' ' || market || ' ' || traction)`,
+    /** Without spaces, so that any part of a name finds it, however it is split. */
+    searchName: text().generatedAlwaysAs(
+      sql`regexp_replace(fold_text(name), '[[:punct:][:space:]]', '', 'g')`,
     ),
+    searchHeading: wordsIn('name', 'tagline'),
+    searchText: wordsIn('name', 'tagline', 'problem', 'solution', 'product', 'market', 'traction'),
   },
   (t) => [
     index()
@@ -77,7 +92,12 @@ export const startups = pgTable(
       .where(sql`${t.status} = 'live'`),
     index().on(t.status, t.createdAt, t.id),
     index().on(t.pitchMediaId),
-    index('startups_search_index').using('gin', t.searchText.op('gin_trgm_ops')),
+    index()
+      .on(t.country)
+      .where(sql`${t.status} = 'live'`),
+    index().using('gin', t.searchName.op('gin_trgm_ops')).with(SEARCH_INDEX),
+    index().using('gin', t.searchHeading).with(SEARCH_INDEX),
+    index().using('gin', t.searchText).with(SEARCH_INDEX),
     check('tagline_length', sql`char_length(${t.tagline}) <= ${sql.raw(String(LIMITS.tagline))}`),
     check(
       'live_only_when_approved',
