@@ -13,8 +13,8 @@ export function NewPasswordStep({ signIn, onDone }: { signIn: LinkSignIn; onDone
     >
       {signIn.passwordReplaced && (
         <Notice tone="warning">
-          This is the first time you have proved that this address is yours, so the old password no
-          longer works. Without a new one, you sign in by email.
+          This was your first sign-in by email, so your old password no longer works. Choose a new
+          one, or keep signing in by email.
         </Notice>
       )}
       <PasswordField

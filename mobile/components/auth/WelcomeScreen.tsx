@@ -32,8 +32,7 @@ export function WelcomeScreen() {
           Meet founders, one minute at a time
         </Text>
         <Text tone="secondary" className="text-center">
-          Swipe through their pitches and ask them anything. They learn your name only if you
-          choose.
+          Swipe through pitches and ask anything. Your name stays yours until you share it.
         </Text>
         <Button label="Create account" className="mt-3" onPress={() => router.push('/sign-up')} />
         <Button label="Sign in" variant="secondary" onPress={() => router.push('/sign-in')} />

@@ -23,7 +23,7 @@ export function ChoosePasscode({ title, onSaved }: { title: string; onSaved: () 
       hint={
         first
           ? 'Once more, to rule out a slip.'
-          : `${PASSCODE_LENGTH} digits that lock the app. They never leave this device.`
+          : `${PASSCODE_LENGTH} digits that never leave this device.`
       }
       error={didDiffer ? 'Those didn’t match. Choose a passcode again.' : undefined}
       onComplete={take}

@@ -68,7 +68,7 @@ export function PasscodeEntry({
           accessible
           role="img"
           aria-label={`${count} of ${PASSCODE_LENGTH} digits entered`}
-          className="flex-row gap-4"
+          className="mt-2 flex-row gap-4"
         >
           {Array.from({ length: PASSCODE_LENGTH }, (_, index) => (
             <View

@@ -14,6 +14,9 @@ const variants = {
   overlay: { box: 'border-white/30 bg-black/50', tone: 'white' },
 } as const;
 
+/** A faded fill looks muddy, so a filled button turns grey instead. */
+const unavailable = { box: 'bg-soft opacity-100', tone: 'muted' } as const;
+
 export interface ButtonProps extends Omit<PressableProps, 'children'> {
   label: string;
   variant?: keyof typeof variants;
@@ -32,7 +35,8 @@ export function Button({
   className,
   ...pressable
 }: ButtonProps) {
-  const { box, tone } = variants[variant];
+  const isFilled = variant === 'primary' || variant === 'danger';
+  const { box, tone } = disabled && isFilled && !loading ? unavailable : variants[variant];
   return (
     <Tap
       aria-label={label}

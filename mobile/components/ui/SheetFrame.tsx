@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import {
   Animated,
+  BackHandler,
   PanResponder,
   Platform,
   Pressable,
@@ -21,6 +22,9 @@ const SLIDE_MS = 220;
 const DISMISS_DRAG = 80;
 // iOS freezes if a picker or another sheet is presented before it has dismissed this one.
 const DISMISSAL_MS = 50;
+
+// react-native-modal listens for Android's back button everywhere, which logs an error in a browser.
+if (Platform.OS === 'web') BackHandler.addEventListener = () => ({ remove() {} });
 
 interface SheetFrameProps {
   visible: boolean;
