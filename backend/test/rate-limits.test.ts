@@ -1,0 +1,43 @@
+import { expect, test } from 'bun:test';
+import { useServer } from './support/server';
+
+const server = useServer({ env: { RATE_LIMIT_SCALE: '1' } });
+
+async function statusesOf(count, attempt) {
+  const statuses = [];
+  for (let i = 0; i < count; i++) statuses.push((await attempt(i)).status);
+  return [...new Set(statuses)];
+}
+
+test('one address has room for 60 sign-ups an hour, and is then told the limit', async () => {
+  // Invalid ones count too, and need no password hashed.
+  const signUp = () => server.visitor.attempt('signUp', { body: {} });
+  expect(await statusesOf(60, signUp)).toEqual([400]);
+  const { status, body, headers } = await signUp();
+  expect(status).toBe(429);
+  expect(body.message).toStartWith('The limit is 60 sign-ups per hour.');
+  expect(Number(headers.get('retry-after'))).toBeGreaterThan(0);
+});
+
+test('ten wrong passwords pause one account and not its neighbour', async () => {
+  const [target, neighbour] = [await server.investor(), await server.investor()];
+  const signIn = ({ email }, password) =>
+    server.visitor.attempt('signIn', { body: { email, password } });
+  expect(await statusesOf(10, () => signIn(target, 'a wrong guess'))).toEqual([401]);
+  expect((await signIn(target, target.password)).status).toBe(429);
+  expect((await signIn(neighbour, neighbour.password)).status).toBe(200);
+});
+
+test('link requests are limited alike for known and unknown addresses', async () => {
+  for (const email of [(await server.investor()).email, 'unknown@example.test']) {
+    const request = () => server.visitor.attempt('requestLink', { body: { email } });
+    expect(await statusesOf(5, request)).toEqual([204]);
+    expect((await request()).status).toBe(429);
+  }
+});
+
+test('a forwarded address is ignored unless a proxy is trusted', async () => {
+  const headers = { 'x-forwarded-for': '127.0.0.9' };
+  const response = await fetch(`${server.url}/api/auth/sign-up`, { method: 'POST', headers });
+  expect(response.status).toBe(429);
+});
