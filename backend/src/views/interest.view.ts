@@ -1,0 +1,32 @@
+import type { Interest } from '@founder-video/contract';
+import { pitchView, type ShownMedia } from './media.view';
+
+type Dates = 'followedAt' | 'ratedAt' | 'signalledAt' | 'notedAt' | 'updatesSeenAt';
+
+export type InterestRow = Pick<Interest, 'stars' | 'level' | 'state' | 'newUpdates'> &
+  Omit<Interest['startup'], 'poster'> &
+  Record<Dates, Date | null> & { pitch: ShownMedia | null; note: string | null };
+
+function startupOf({ id, name, available, tagline, pitch }: InterestRow): Interest['startup'] {
+  if (!available || !pitch) return { id, name, available: false, tagline: '', poster: null };
+  const { posterUrl, placeholder } = pitchView(pitch);
+  return { id, name, available, tagline, poster: { posterUrl, placeholder } };
+}
+
+const timeOf = (date: Date | null) => date?.toISOString() ?? null;
+
+export const interestView = (row: InterestRow): Interest => ({
+  id: row.id,
+  startup: startupOf(row),
+  following: row.followedAt !== null,
+  stars: row.stars,
+  level: row.level,
+  state: row.state,
+  note: row.note ?? '',
+  followedAt: timeOf(row.followedAt),
+  ratedAt: timeOf(row.ratedAt),
+  signalledAt: timeOf(row.signalledAt),
+  notedAt: timeOf(row.notedAt),
+  updatesSeenAt: timeOf(row.updatesSeenAt),
+  newUpdates: row.newUpdates,
+});
