@@ -6,6 +6,7 @@ import { answerErrors, unknownRoute } from './middleware/error.middleware';
 import { logRequests } from './middleware/request-log.middleware';
 import { securityHeaders } from './middleware/security.middleware';
 import { apiRouter } from './routes/api';
+import { mediaRouter } from './routes/media.routes';
 import { webAppRouter } from './web/web-app';
 
 export function createApp(ctx: Context): Express {
@@ -15,6 +16,7 @@ export function createApp(ctx: Context): Express {
   if (config.corsOrigin) app.use(cors({ origin: config.corsOrigin }));
   return app
     .use(securityHeaders(config))
+    .use('/media', mediaRouter(ctx), unknownRoute)
     .use('/api', compression(), apiRouter(ctx), unknownRoute)
     .use(webAppRouter(config.webAppDir), unknownRoute)
     .use(answerErrors(log));

@@ -84,7 +84,8 @@ export async function runUpload(run: UploadRun): Promise<MediaItem> {
     throwIfAborted();
     try {
       let upload = id ? await transport.get(id) : await transport.create();
-      if (!id) await run.onCreated?.((id = upload.id));
+      if (!id) await run.onCreated?.(upload.id);
+      id = upload.id;
       if (upload.state === 'uploading') {
         await sendMissingParts(upload);
         upload = await transport.complete(upload.id);

@@ -1,14 +1,8 @@
+import type { CaptionCue } from '@founder-video/contract';
 import { decodeHTMLStrict } from 'entities';
 import { parseText } from 'media-captions';
 import { decode } from 'whatwg-encoding';
 import { MediaRefusal } from './media-refusal';
-
-/** Times are in seconds, and the text is plain. */
-export interface CaptionCue {
-  start: number;
-  end: number;
-  text: string;
-}
 
 const TIMING_LINE = /^[\d:.,]+\s*-+>/;
 /** Styling and voice tags, karaoke times, and the `{\an8}` codes that SRT editors add. */

@@ -29,14 +29,14 @@ export interface ToolResult {
 export async function runTool(
   tool: keyof typeof TIME_LIMIT_MS,
   args: string[],
-  signal?: AbortSignal,
 ): Promise<ToolResult> {
-  if (!Bun.which(tool)) throw new Error(`${tool} is not installed, so videos cannot be processed.`);
+  // Only the demo starts without it, and there waiting would not help.
+  if (!Bun.which(tool)) throw new MediaRefusal('This server needs ffmpeg to process videos.');
   const timeLimit = AbortSignal.timeout(TIME_LIMIT_MS[tool]);
   const child = Bun.spawn(['nice', '-n', '15', tool, '-v', 'error', ...args], {
     stdin: 'ignore',
     stderr: 'pipe',
-    signal: signal ? AbortSignal.any([signal, timeLimit]) : timeLimit,
+    signal: timeLimit,
     killSignal: 'SIGKILL',
   });
   const [output, complaints, exitCode] = await Promise.all([

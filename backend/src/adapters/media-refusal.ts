@@ -1,4 +1,8 @@
-/** The file itself is at fault, so trying again cannot help. The message is fit to show. */
-export class MediaRefusal extends Error {
-  override name = 'MediaRefusal';
+import { Refusal } from '../utils/refusal';
+
+/** The file itself is at fault, so trying again cannot help. */
+export class MediaRefusal extends Refusal {
+  constructor(message: string) {
+    super('invalid', message);
+  }
 }

@@ -2,11 +2,10 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { PHOTO_LONGEST_SIDE } from '@founder-video/contract';
 import sharp, { type Metadata } from 'sharp';
+import { PHOTO_FILE } from '../utils/media-files';
 import { decodeHeic } from './heic';
 import { MediaRefusal } from './media-refusal';
 import { placeholderOf } from './poster';
-
-export const PHOTO_FILE = 'photo.jpg';
 
 const MAX_MEGAPIXELS = 65;
 const NOT_A_PHOTO = "This file isn't a photo we can read. Use a JPEG, PNG, WebP or HEIC file.";
@@ -34,8 +33,8 @@ export async function processPhoto(input: string, folder: string): Promise<Proce
       `This photo has too many pixels. The limit is ${MAX_MEGAPIXELS} megapixels.`,
     );
   }
-  const { data, info } = await toJpeg(input, header).catch((cause: unknown) => {
-    throw new MediaRefusal(DAMAGED_PHOTO, { cause });
+  const { data, info } = await toJpeg(input, header).catch(() => {
+    throw new MediaRefusal(DAMAGED_PHOTO);
   });
   const target = path.join(folder, PHOTO_FILE);
   await mkdir(folder, { recursive: true });
@@ -48,7 +47,7 @@ async function readHeader(input: string): Promise<Metadata> {
     return await sharp(input, { limitInputPixels: false }).metadata();
   } catch (cause) {
     const unknownFormat = /unsupported image format/.test(String(cause));
-    throw new MediaRefusal(unknownFormat ? NOT_A_PHOTO : DAMAGED_PHOTO, { cause });
+    throw new MediaRefusal(unknownFormat ? NOT_A_PHOTO : DAMAGED_PHOTO);
   }
 }
 

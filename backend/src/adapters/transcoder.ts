@@ -1,12 +1,11 @@
 import { mkdir, mkdtempDisposable } from 'node:fs/promises';
 import path from 'node:path';
 import { LONGEST_VIDEO_SEC } from '@founder-video/contract';
+import { VIDEO_FILES } from '../utils/media-files';
 import { guardedInput, runTool } from './ffmpeg';
 import { MediaRefusal } from './media-refusal';
 import { placeholderOf, writePoster } from './poster';
 import { DAMAGED_VIDEO, probeVideo, type SourceVideo } from './video-probe';
-
-export const VIDEO_FILES = { high: '720.mp4', low: '360.mp4', poster: 'poster.webp' } as const;
 
 export interface ProcessedVideo {
   width: number;
@@ -26,12 +25,8 @@ const OPENING_BURST_SEC = 0.6;
 const POSTER_CANDIDATES = 12;
 
 /** Writes `VIDEO_FILES` into `folder`. Throws `MediaRefusal` when the input is at fault. */
-export async function transcodeVideo(
-  input: string,
-  folder: string,
-  signal?: AbortSignal,
-): Promise<ProcessedVideo> {
-  const source = await probeVideo(input, signal);
+export async function transcodeVideo(input: string, folder: string): Promise<ProcessedVideo> {
+  const source = await probeVideo(input);
   await mkdir(folder, { recursive: true });
   await using stills = await mkdtempDisposable(path.join(folder, 'stills-'));
   const high = fit(source, HIGH);
@@ -44,17 +39,13 @@ export async function transcodeVideo(
       'scale=in_color_matrix=bt709,format=rgb24[stills]',
   ];
 
-  const { succeeded } = await runTool(
-    'ffmpeg',
-    [
-      ...['-y', '-t', String(LONGEST_VIDEO_SEC), ...guardedInput(input)],
-      ...['-filter_complex', graph.join(';')],
-      ...['-map', '[high]', ...encoding(source, HIGH), path.resolve(folder, VIDEO_FILES.high)],
-      ...['-map', '[low]', ...encoding(source, LOW), path.resolve(folder, VIDEO_FILES.low)],
-      ...['-map', '[stills]', '-compression_level', '1', path.resolve(stills.path, '%02d.png')],
-    ],
-    signal,
-  );
+  const { succeeded } = await runTool('ffmpeg', [
+    ...['-y', '-t', String(LONGEST_VIDEO_SEC), ...guardedInput(input)],
+    ...['-filter_complex', graph.join(';')],
+    ...['-map', '[high]', ...encoding(source, HIGH), path.resolve(folder, VIDEO_FILES.high)],
+    ...['-map', '[low]', ...encoding(source, LOW), path.resolve(folder, VIDEO_FILES.low)],
+    ...['-map', '[stills]', '-compression_level', '1', path.resolve(stills.path, '%02d.png')],
+  ]);
   const poster = path.join(folder, VIDEO_FILES.poster);
   if (!succeeded || !(await writePoster(stills.path, poster))) {
     throw new MediaRefusal(DAMAGED_VIDEO);

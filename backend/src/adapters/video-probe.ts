@@ -48,25 +48,15 @@ interface Report {
 }
 
 /** Judges a file by its bytes, without decoding it, and refuses what we do not take. */
-export async function probeVideo(file: string, signal?: AbortSignal): Promise<SourceVideo> {
+export async function probeVideo(file: string): Promise<SourceVideo> {
   const container = await fileTypeFromFile(file);
   if (!container?.mime.startsWith('video/')) throw new MediaRefusal(NOT_A_VIDEO);
 
-  const { succeeded, output, complaints } = await runTool(
-    'ffprobe',
-    [
-      ...[
-        '-of',
-        'json=compact=1',
-        '-show_streams',
-        '-read_intervals',
-        `%+${LONGEST_VIDEO_SEC + 5}`,
-      ],
-      ...['-show_entries', 'format=duration:packet=stream_index,pts_time,duration_time,flags'],
-      ...guardedInput(file),
-    ],
-    signal,
-  );
+  const { succeeded, output, complaints } = await runTool('ffprobe', [
+    ...['-of', 'json=compact=1', '-show_streams', '-read_intervals', `%+${LONGEST_VIDEO_SEC + 5}`],
+    ...['-show_entries', 'format=duration:packet=stream_index,pts_time,duration_time,flags'],
+    ...guardedInput(file),
+  ]);
   if (/exceeds specified max pixel/.test(complaints)) throw new MediaRefusal(TOO_MANY_PIXELS);
   if (/Codec .* not on whitelist/.test(complaints) && !succeeded) {
     throw new MediaRefusal(UNREADABLE_CODEC);

@@ -14,6 +14,7 @@ export const RATE_LIMITS = {
   signUp: { count: 60, per: 'hour', what: 'sign-ups' },
   signIn: { count: 300, per: '15 minutes', what: 'sign-in attempts' },
   linkRequest: { count: 60, per: 'hour', what: 'sign-in link requests' },
+  applicationUpload: { count: 20, per: 'hour', what: 'pitch video uploads' },
 
   // By email address.
   wrongPassword: { count: 10, per: '15 minutes', what: 'wrong passwords' },
@@ -23,6 +24,8 @@ export const RATE_LIMITS = {
   change: { count: 600, per: 'minute', what: 'changes' },
   send: { count: 120, per: 'minute', what: 'messages and comments' },
   report: { count: 60, per: 'hour', what: 'reports' },
+  upload: { count: 300, per: 'hour', what: 'uploads' },
+  uploadPart: { count: 1500, per: 'minute', what: 'upload parts' },
   export: { count: 20, per: 'hour', what: 'data downloads' },
   founderUnblock: { count: 5, per: 'day', what: 'unblocks', fixed: true },
 } satisfies Record<string, RateLimit>;

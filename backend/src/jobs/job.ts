@@ -6,6 +6,10 @@ import type { Notification } from '../services/notification.service';
 export interface JobPayloads {
   'send-sign-in-link': { userId: string };
   notify: Notification;
+  'process-photo': { mediaId: string };
+  'process-video': { mediaId: string };
+  'remove-media-files': { mediaId: string };
+  'sweep-media': object;
   'delete-closed-accounts': object;
   'expire-sign-ins': object;
 }

@@ -47,15 +47,16 @@ export const sampleProfile = (name = 'Fictional Works'): ProfileContent => ({
   captions: [{ start: 0, end: 2, text: 'Hello.' }],
 });
 
-/** A ready video with no files behind it. */
+/** A ready video with no files behind it. Given an `uploaderId`, null too, it can be claimed. */
 export async function insertMedia(
   ctx: Context,
   values: Partial<t.MediaRow> = {},
 ): Promise<t.MediaRow> {
   const video = { width: 720, height: 1280, durationSec: 20, size: 1000 };
+  const claimableUntil = 'uploaderId' in values ? new Date(ctx.now().getTime() + 3_600_000) : null;
   const [media] = await ctx.db
     .insert(t.media)
-    .values({ type: 'video', state: 'ready', ...video, ...values })
+    .values({ type: 'video', state: 'ready', claimableUntil, ...video, ...values })
     .returning();
   return media!;
 }

@@ -173,6 +173,8 @@ CREATE TABLE "media" (
 	"placeholder" text DEFAULT '' NOT NULL,
 	"update_id" uuid,
 	"position" integer,
+	"claimable_until" timestamp (3) with time zone,
+	"completed_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint

@@ -2,7 +2,7 @@ import { MEDIA_TYPES, UPLOAD_STATES } from '@founder-video/contract';
 import { sql } from 'drizzle-orm';
 import { index, integer, pgEnum, pgTable, real, text } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
-import { instantNow, randomId, refersTo } from './columns';
+import { instant, instantNow, randomId, refersTo } from './columns';
 import { updates } from './updates';
 
 export const mediaType = pgEnum('media_type', MEDIA_TYPES);
@@ -25,6 +25,10 @@ export const media = pgTable(
     placeholder: text().notNull().default(''),
     updateId: refersTo(() => updates.id),
     position: integer(),
+    /** Set from the upload's start until it is attached. Past this time it counts as abandoned. */
+    claimableUntil: instant(),
+    /** When its last part had arrived, and processing was asked for. */
+    completedAt: instant(),
     createdAt: instantNow(),
   },
   (t) => [
