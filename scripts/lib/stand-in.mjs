@@ -3,9 +3,9 @@ import { createInterface } from 'node:readline';
 import { start } from './run.mjs';
 
 /** Starts the in-memory server with the demo data on a free port. It ends with this process. */
-export async function startStandIn() {
+export async function startStandIn(env) {
   const child = start('bun', ['backend/test/stand-in/main.ts'], {
-    env: { PORT: '0' },
+    env: { PORT: '0', ...env },
     stdio: ['pipe', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
@@ -19,7 +19,7 @@ export async function startStandIn() {
   return {
     url,
     async stop() {
-      child.kill('SIGKILL');
+      child.kill();
       await exited;
     },
   };

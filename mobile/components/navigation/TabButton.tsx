@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, Tap, Text } from '@/components/ui';
 import type { TabName } from '@/utils/roleRoutes';
 
@@ -27,6 +27,7 @@ interface TabButtonProps {
 
 export function TabButton({ name, selected, badge = 0, onPress }: TabButtonProps) {
   const { label, icon } = TABS[name];
+  const isNarrow = useWindowDimensions().width < 360;
   const tone = selected ? 'accent' : 'secondary';
   return (
     <Tap
@@ -51,6 +52,8 @@ export function TabButton({ name, selected, badge = 0, onPress }: TabButtonProps
         weight="semibold"
         tone={tone}
         numberOfLines={1}
+        adjustsFontSizeToFit
+        className={isNarrow ? 'text-[10px] leading-4' : 'text-[11px] leading-4'}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
       >
         {label}
