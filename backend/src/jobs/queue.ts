@@ -36,22 +36,25 @@ export async function openJobQueue(connection: Connection, log: Logger): Promise
   return boss;
 }
 
+async function startWorker(ctx: Context, name: JobName, job: Job<JobName>): Promise<void> {
+  const options = { notifyPollingIntervalSeconds: 2 };
+  const workerId = await ctx.jobs.work<never>(name, options, async (batch) => {
+    try {
+      for (const { data } of batch) await job.run(ctx, data);
+    } catch (err) {
+      ctx.log.error({ err, job: name }, 'job failed');
+      // pg-boss stores what is thrown, and an error's message may quote personal data.
+      throw traceOf(err);
+    } finally {
+      // Otherwise each job of a backlog would wait for the next poll.
+      ctx.jobs.notifyWorker(workerId);
+    }
+  });
+}
+
 export async function startWorkers(ctx: Context): Promise<void> {
   for (const [name, job] of allJobs()) {
     if (job.schedule) await ctx.jobs.schedule(name, job.schedule);
-    const options = {
-      localConcurrency: job.concurrency ?? 1,
-      notifyPollingIntervalSeconds: 2,
-      burstWhenReadyExceeds: 1,
-    };
-    await ctx.jobs.work<never>(name, options, async (batch) => {
-      try {
-        for (const { data } of batch) await job.run(ctx, data);
-      } catch (err) {
-        ctx.log.error({ err, job: name }, 'job failed');
-        // pg-boss stores what is thrown, and an error's message may quote personal data.
-        throw traceOf(err);
-      }
-    });
+    for (let slot = 0; slot < (job.concurrency ?? 1); slot++) await startWorker(ctx, name, job);
   }
 }
