@@ -22,7 +22,7 @@ export const RATE_LIMITS = {
 
   // By account. `change` covers every write that names no other limit.
   change: { count: 600, per: 'minute', what: 'changes' },
-  send: { count: 120, per: 'minute', what: 'messages and comments' },
+  send: { count: 120, per: 'minute', what: 'messages, comments and updates' },
   report: { count: 60, per: 'hour', what: 'reports' },
   upload: { count: 300, per: 'hour', what: 'uploads' },
   uploadPart: { count: 1500, per: 'minute', what: 'upload parts' },

@@ -10,6 +10,7 @@ export interface JobPayloads {
   'process-video': { mediaId: string };
   'remove-media-files': { mediaId: string };
   'sweep-media': object;
+  'announce-update': { updateId: string };
   'delete-closed-accounts': object;
   'expire-sign-ins': object;
 }

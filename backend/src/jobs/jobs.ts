@@ -4,6 +4,7 @@ import { removeMediaFiles, sweepMedia } from '../services/media-sweep.service';
 import { notify } from '../services/notification.service';
 import { expireSessions } from '../services/session.service';
 import { mailSignInLink } from '../services/sign-in-link.service';
+import { announceUpdate } from '../services/update.service';
 import type { Job, JobName } from './job';
 
 export const jobs: { [Name in JobName]: Job<Name> } = {
@@ -14,6 +15,7 @@ export const jobs: { [Name in JobName]: Job<Name> } = {
   'process-video': { run: processUpload, concurrency: 2, queue: { expireInSeconds: 1800 } },
   'remove-media-files': { run: removeMediaFiles, concurrency: 2 },
   'sweep-media': { run: sweepMedia, schedule: '*/10 * * * *' },
+  'announce-update': { run: announceUpdate, concurrency: 2 },
   'delete-closed-accounts': { run: deleteClosedAccounts, schedule: '10 * * * *' },
   'expire-sign-ins': { run: expireSessions, schedule: '20 * * * *' },
 };

@@ -1,3 +1,9 @@
-import type { Endpoint } from './endpoint';
+import * as comment from '../controllers/comment.controller';
+import { investorsAndFounders, members } from '../middleware/access.middleware';
+import { endpoint, type Endpoint } from './endpoint';
 
-export const commentEndpoints: Endpoint[] = [];
+export const commentEndpoints: Endpoint[] = [
+  endpoint('listComments', members, comment.list),
+  endpoint('postComment', investorsAndFounders, comment.post, { limit: 'send' }),
+  endpoint('deleteComment', investorsAndFounders, comment.remove),
+];

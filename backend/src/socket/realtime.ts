@@ -4,11 +4,12 @@ import { Server } from 'socket.io';
 import type { Connection } from '../db/database';
 import type { Logger } from '../utils/log';
 
-/** The server puts each socket in its rooms; a client cannot choose them. */
+/** The server puts each socket in its rooms; a client chooses only the update that it watches. */
 export const rooms = {
   user: (userId: string): string => `user:${userId}`,
   session: (sessionId: string): string => `session:${sessionId}`,
   founders: (startupId: string): string => `founders:${startupId}`,
+  update: (updateId: string): string => `update:${updateId}`,
   staff: 'staff',
 };
 

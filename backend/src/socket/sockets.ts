@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import { authenticate, type Viewer } from '../services/session.service';
 import { Refusal } from '../utils/refusal';
 import { rooms } from './realtime';
+import { letWatchUpdates } from './watch-update';
 
 function roomsOf(viewer: Viewer): string[] {
   const own = [rooms.user(viewer.id), rooms.session(viewer.sessionId)];
@@ -28,6 +29,7 @@ export function acceptSockets(ctx: Context): void {
 
   ctx.realtime.io.on('connection', (socket) => {
     void socket.join(roomsOf(socket.data.viewer));
+    letWatchUpdates(socket);
     // A sign-in that ended during the handshake found no socket in its room to disconnect.
     activeViewer(ctx, socket).catch(() => socket.conn.close());
   });

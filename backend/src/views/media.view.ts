@@ -14,7 +14,7 @@ export type ShownMedia = Pick<
   'id' | 'type' | 'width' | 'height' | 'durationSec' | 'placeholder'
 >;
 
-const address = (media: ShownMedia, file: string, query: string): string =>
+const address = (media: { id: string }, file: string, query: string): string =>
   `/media/${media.id}/${file}${query}`;
 
 const signedQuery = (ctx: Context, media: ShownMedia, purpose: SignaturePurpose): string =>
@@ -48,6 +48,7 @@ function item(media: ShownMedia, query = ''): MediaItem {
 /** Stable addresses, which answer while the startup is live and the content is not removed. */
 export const pitchView = (media: ShownMedia): Pitch => pitch(media);
 export const mediaItemView = (media: ShownMedia): MediaItem => item(media);
+export const posterAddress = (id: string): string => address({ id }, VIDEO_FILES.poster, '');
 
 /** Short-lived addresses that answer in any state: for staff and a startup's own founders only. */
 export const signedPitchView = (ctx: Context, media: ShownMedia): Pitch =>

@@ -316,9 +316,12 @@ CREATE TABLE "comments" (
 	"text" text NOT NULL,
 	"is_founder" boolean DEFAULT false NOT NULL,
 	"investor_number" integer,
+	"thread" integer DEFAULT 0 NOT NULL,
+	"position" integer DEFAULT 0 NOT NULL,
 	"removed" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	CONSTRAINT "comments_authorId_clientId_unique" UNIQUE("author_id","client_id")
+	CONSTRAINT "comments_authorId_clientId_unique" UNIQUE("author_id","client_id"),
+	CONSTRAINT "comments_updateId_thread_position_unique" UNIQUE("update_id","thread","position")
 );
 --> statement-breakpoint
 CREATE TABLE "likes" (
@@ -422,7 +425,8 @@ CREATE INDEX "startups_country_index" ON "startups" USING btree ("country") WHER
 CREATE INDEX "startups_search_name_index" ON "startups" USING gin ("search_name" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "startups_search_heading_index" ON "startups" USING gin ("search_heading") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "startups_search_text_index" ON "startups" USING gin ("search_text") WITH (fastupdate=false);--> statement-breakpoint
-CREATE INDEX "comments_update_id_created_at_id_index" ON "comments" USING btree ("update_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_update_id_investor_number_index" ON "comments" USING btree ("update_id","investor_number");--> statement-breakpoint
+CREATE INDEX "comments_author_id_update_id_index" ON "comments" USING btree ("author_id","update_id");--> statement-breakpoint
 CREATE INDEX "comments_parent_id_index" ON "comments" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "likes_user_id_created_at_update_id_index" ON "likes" USING btree ("user_id","created_at","update_id");--> statement-breakpoint
 CREATE INDEX "updates_startup_id_created_at_id_index" ON "updates" USING btree ("startup_id","created_at","id");--> statement-breakpoint

@@ -21,6 +21,29 @@ END $$;
 CREATE TRIGGER count_comments AFTER INSERT OR DELETE OR UPDATE OF removed ON comments
 FOR EACH ROW EXECUTE FUNCTION count_comments();
 --> statement-breakpoint
+-- The lock on the update makes comments that arrive together take their numbers in turn.
+CREATE FUNCTION number_comment() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM FROM updates WHERE id = NEW.update_id FOR NO KEY UPDATE;
+  NEW.thread := coalesce(
+    (SELECT thread FROM comments WHERE id = NEW.parent_id),
+    (SELECT max(thread) + 1 FROM comments WHERE update_id = NEW.update_id),
+    1);
+  SELECT coalesce(max(position) + 1, 0) INTO NEW.position
+  FROM comments WHERE update_id = NEW.update_id AND thread = NEW.thread;
+  IF NOT NEW.is_founder THEN
+    NEW.investor_number := coalesce(
+      (SELECT investor_number FROM comments
+        WHERE author_id = NEW.author_id AND update_id = NEW.update_id LIMIT 1),
+      (SELECT max(investor_number) + 1 FROM comments WHERE update_id = NEW.update_id),
+      1);
+  END IF;
+  RETURN NEW;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER number_comment BEFORE INSERT ON comments
+FOR EACH ROW EXECUTE FUNCTION number_comment();
+--> statement-breakpoint
 CREATE FUNCTION count_followers() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   IF TG_OP = 'INSERT' THEN

@@ -61,12 +61,17 @@ export const comments = pgTable(
     isFounder: boolean().notNull().default(false),
     /** The 2 of "Investor 2": the same for one person on one update, and null for a founder. */
     investorNumber: integer(),
+    /** Reading order. A trigger sets both, and `investorNumber`, when a comment is inserted. */
+    thread: integer().notNull().default(0),
+    position: integer().notNull().default(0),
     removed: boolean().notNull().default(false),
     createdAt: instantNow(),
   },
   (t) => [
     unique().on(t.authorId, t.clientId),
-    index().on(t.updateId, t.createdAt, t.id),
+    unique().on(t.updateId, t.thread, t.position),
+    index().on(t.updateId, t.investorNumber),
+    index().on(t.authorId, t.updateId),
     index().on(t.parentId),
   ],
 );

@@ -1,0 +1,131 @@
+import type { Page } from '@founder-video/contract';
+import { and, eq, not, or, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../context';
+import { prepared } from '../db/prepared';
+import { likes, media, startups, updates, users } from '../db/schema';
+import { PAGE_SIZE, readTimeCursor, toPage } from '../utils/paging';
+import { found } from '../utils/refusal';
+import type { ShownMedia } from '../views/media.view';
+import type { Viewer } from './session.service';
+import { hasBlocked, startupIsLive } from './visibility';
+
+export const viewerId = sql.placeholder('viewerId');
+const id = sql.placeholder('id');
+
+export const viewerValues = (viewer: Viewer): Record<string, unknown> => ({
+  viewerId: viewer.id,
+  teamId: viewer.startupId,
+});
+
+// A literal: with a parameter PostgreSQL would plan the query again on every call.
+export const PAGE_LIMIT = sql.raw(String(PAGE_SIZE + 1));
+
+export const beforeCursor = (key: SQL): SQL =>
+  sql`(${key}) < (${sql.placeholder('cursorAt')}::timestamptz, ${sql.placeholder('cursorId')}::uuid)`;
+
+export const updateIsShown = sql`${not(updates.removed)} and ${not(hasBlocked(viewerId, updates.authorId))}`;
+
+const startupIsOpen = or(startupIsLive, eq(startups.id, sql.placeholder('teamId')));
+
+/** The update `id` with its startup, if the viewer may read it; to follow `from`. */
+export const readableUpdate = sql`${updates} join ${startups} on ${eq(startups.id, updates.startupId)}
+  where ${and(eq(updates.id, id), updateIsShown, startupIsOpen)}`;
+
+/** Rows `(at, id)` of the updates that meet `condition`, newest first from the cursor. */
+export const newestUpdates = (condition: SQL, limit = PAGE_LIMIT): SQL =>
+  sql`select ${updates.createdAt} as at, ${updates.id} from ${updates}
+    where ${condition} and ${updateIsShown}
+      and ${beforeCursor(sql`${updates.createdAt}, ${updates.id}`)}
+    order by 1 desc, 2 desc limit ${limit}`;
+
+const attachedMedia = sql<ShownMedia[] | null>`(
+  select json_agg(json_build_object('id', ${media.id}, 'type', ${media.type},
+    'width', ${media.width}, 'height', ${media.height}, 'durationSec', ${media.durationSec},
+    'placeholder', ${media.placeholder}) order by ${media.position})
+  from ${media} where ${eq(media.updateId, updates.id)})`;
+
+/** Fills in the updates that `keys` picks as rows `(at, id)`, so only one page is ever joined. */
+export const updatesPickedBy = (keys: SQL) =>
+  prepared((db) =>
+    db
+      .select({
+        id: updates.id,
+        startupId: startups.id,
+        startupName: startups.name,
+        isLive: sql<boolean>`${startupIsLive}`,
+        pitchMediaId: startups.pitchMediaId,
+        authorName: sql<string | null>`(select ${users.displayName} from ${users}
+          where ${and(eq(users.id, updates.authorId), eq(users.startupId, updates.startupId))})`,
+        canBlockAuthor: sql<boolean>`(${updates.authorId} <> ${viewerId}) is true`,
+        text: updates.text,
+        media: attachedMedia,
+        likeCount: updates.likeCount,
+        commentCount: updates.commentCount,
+        liked: sql<boolean | null>`(select true from ${likes}
+          where ${and(eq(likes.userId, viewerId), eq(likes.updateId, updates.id))})`,
+        createdAt: updates.createdAt,
+        sortedAt: sql`picked.at`.mapWith(updates.createdAt),
+      })
+      .from(sql`(${keys}) picked`)
+      .innerJoin(updates, sql`${updates.id} = picked.id`)
+      .innerJoin(startups, eq(startups.id, updates.startupId))
+      .orderBy(sql`picked.at desc, picked.id desc`),
+  );
+
+type UpdateQuery = ReturnType<typeof updatesPickedBy>;
+export type ShownUpdate = Awaited<ReturnType<UpdateQuery>>[number];
+
+export async function pageOfUpdates(
+  ctx: Context,
+  query: UpdateQuery,
+  values: Record<string, unknown>,
+  cursor: string | undefined,
+): Promise<Page<ShownUpdate>> {
+  const rows = await query(ctx, { ...values, ...readTimeCursor(cursor) });
+  return toPage(rows, (row) => [row.sortedAt, row.id]);
+}
+
+const oneUpdate = updatesPickedBy(
+  sql`select ${updates.createdAt} as at, ${updates.id} from ${readableUpdate}`,
+);
+
+export async function getUpdate(ctx: Context, viewer: Viewer, id: string): Promise<ShownUpdate> {
+  const [update] = await oneUpdate(ctx, { ...viewerValues(viewer), id });
+  return found(update, 'update');
+}
+
+const isOpenStartup = and(eq(startups.id, id), startupIsOpen);
+const openStartup = prepared((db) =>
+  db.select({ id: startups.id }).from(startups).where(isOpenStartup),
+);
+const startupUpdates = updatesPickedBy(
+  newestUpdates(
+    sql`${eq(updates.startupId, id)} and exists (select from ${startups} where ${isOpenStartup})`,
+  ),
+);
+
+export async function listStartupUpdates(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  cursor: string | undefined,
+): Promise<Page<ShownUpdate>> {
+  const values = { ...viewerValues(viewer), id };
+  const page = await pageOfUpdates(ctx, startupUpdates, values, cursor);
+  if (page.items.length === 0) found((await openStartup(ctx, values))[0], 'startup');
+  return page;
+}
+
+const likedUpdates = updatesPickedBy(sql`
+  select ${likes.createdAt} as at, ${likes.updateId} as id from ${likes}
+  where ${eq(likes.userId, viewerId)} and ${beforeCursor(sql`${likes.createdAt}, ${likes.updateId}`)}
+    and (select ${updateIsShown} and ${startupIsLive}
+      from ${updates} join ${startups} on ${eq(startups.id, updates.startupId)}
+      where ${eq(updates.id, likes.updateId)})
+  order by 1 desc, 2 desc limit ${PAGE_LIMIT}`);
+
+export const listLikedUpdates = (
+  ctx: Context,
+  viewer: Viewer,
+  cursor: string | undefined,
+): Promise<Page<ShownUpdate>> => pageOfUpdates(ctx, likedUpdates, viewerValues(viewer), cursor);
