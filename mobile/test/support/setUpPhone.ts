@@ -1,0 +1,44 @@
+import 'react-native-gesture-handler/jestSetup';
+import { AppState } from 'react-native';
+import { addAppStateListener } from './phone';
+
+// Hermes lacks these, so code that needs them must fail here too.
+for (const name of [
+  'DisplayNames',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'PluralRules',
+  'ListFormat',
+]) {
+  delete Intl[name];
+}
+
+globalThis.fetch = globalThis.outside.fetch;
+Object.assign(AppState, { currentState: 'active', addEventListener: addAppStateListener });
+
+jest.mock(
+  '@react-native-community/netinfo/lib/commonjs/internal/nativeModule',
+  () => require('./phone').netInfoModule,
+);
+
+// The router's test helper would swap Reanimated for a mock that lacks half of it.
+jest.mock('expo-router/build/testing-library/mocks', () => ({}));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path: string) => `foundervideo://${path}`,
+  resolveScheme: () => 'foundervideo',
+  addEventListener: () => ({ remove() {} }),
+  openURL: jest.fn(async () => true),
+  openSettings: jest.fn(async () => {}),
+}));
+
+// Nothing is laid out under jest, so lists are told the size of a phone.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const screen = () => ({ x: 0, y: 0, width: 390, height: 844 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: screen,
+    measureFirstChildLayout: screen,
+    measureItemLayout: () => ({ ...screen(), height: 80 }),
+  };
+});
