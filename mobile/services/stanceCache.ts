@@ -1,4 +1,5 @@
-import type { Interest, StartupCard } from '@founder-video/contract';
+import type { Interest, Page, StartupCard } from '@founder-video/contract';
+import type { InfiniteData } from '@tanstack/react-query';
 import { belongsIn, INTEREST_LISTS, LIST_ROUTES } from '@/utils/interestLists';
 import { interestOf, stanceOf } from '@/utils/stance';
 import { queryClient } from './queryClient';
@@ -14,10 +15,21 @@ import {
 /** It may run twice on one row, so it must be safe to repeat. */
 type Revise = (row: Interest) => Interest;
 
+export const watchCache = (listener: () => void): (() => void) =>
+  queryClient.getQueryCache().subscribe(listener);
+
+/** From the list that was fetched last, since the others may predate a change made elsewhere. */
 export function findListedRow(id: string): Interest | undefined {
-  return INTEREST_LISTS.map((list) =>
-    findPagedItem(LIST_ROUTES[list], (row) => row.id === id),
-  ).find(Boolean);
+  const lists = Object.values(LIST_ROUTES)
+    .flatMap((route) => queryClient.getQueryCache().findAll({ queryKey: routeKey(route) }))
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  for (const { state } of lists) {
+    for (const { items } of (state.data as InfiniteData<Page<Interest>> | undefined)?.pages ?? []) {
+      const row = items.find((item) => item.id === id);
+      if (row) return row;
+    }
+  }
+  return undefined;
 }
 
 export function findCard(id: string): StartupCard | undefined {
@@ -25,7 +37,7 @@ export function findCard(id: string): StartupCard | undefined {
 }
 
 /** The fullest record of a startup that the cache has. */
-export function findCachedRow(id: string): Interest | undefined {
+function findCachedRow(id: string): Interest | undefined {
   const subject = findListedRow(id) ?? readRoute('getStartup', { params: { id } }) ?? findCard(id);
   return subject && interestOf(subject);
 }

@@ -1,0 +1,60 @@
+import type { Followers, StartupCard, StartupProfile } from '@founder-video/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { api } from '@/services/api';
+import { ApiError } from '@/services/apiError';
+import { patchPagedItems } from '@/services/routeCache';
+import {
+  findCard,
+  findListedRow,
+  markListsStale,
+  reviseCachedStance,
+  watchCache,
+} from '@/services/stanceCache';
+import { useIsForeground } from './useIsForeground';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
+import { useRouteQuery } from './useRouteQuery';
+
+export interface Profile {
+  query: UseQueryResult<StartupProfile>;
+  /** The profile, or until it arrives the Discover card that led here. */
+  card: StartupCard | undefined;
+  /** It was suspended, or the link was never right. */
+  isGone: boolean;
+}
+
+export function useProfile(id: string): Profile {
+  const query = useRouteQuery('getStartup', { params: { id } }, { saved: true, staleTime: 0 });
+  const card = useSyncExternalStore(watchCache, () => query.data ?? findCard(id));
+  const isGone = query.error instanceof ApiError && [400, 404].includes(query.error.status ?? 0);
+
+  useEffect(() => {
+    if (!isGone) return;
+    patchPagedItems('discover', {}, (other) => (other.id === id ? null : other));
+    markListsStale();
+  }, [id, isGone]);
+
+  return { query, card: isGone ? undefined : card, isGone };
+}
+
+/** A followed startup's updates count as new until its profile is next opened. */
+export function useMarkUpdatesSeen({ id, mine }: StartupCard): void {
+  const isDue = useIsForeground() && mine.following;
+  useEffect(() => {
+    if (!isDue) return;
+    const clearCount = () => {
+      if (!findListedRow(id)?.newUpdates) return;
+      const updatesSeenAt = new Date().toISOString();
+      reviseCachedStance(id, (row) => ({ ...row, updatesSeenAt, newUpdates: 0 }));
+    };
+    // If the mark is lost, the updates merely stay new until the next visit.
+    api('markUpdatesSeen', { params: { id } }).then(clearCount, () => {});
+  }, [id, isDue]);
+}
+
+/** No event announces a follow or an interest, since its timing could point at a person. */
+export function useFollowers(): UseQueryResult<Followers> {
+  const query = useRouteQuery('getFollowers', undefined, { saved: true, staleTime: 0 });
+  useRefetchOnFocus(query);
+  return query;
+}
