@@ -2,7 +2,7 @@ import type { DiscoverFilters, StartupCard } from '@founder-video/contract';
 import { keepPreviousData, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
 import { api } from '@/services/api';
-import { pagedKey } from '@/services/routeCache';
+import { pagedKey, prefetchRoute } from '@/services/routeCache';
 import type { Playback } from '@/services/video/Playback';
 import { holds } from '@/utils/playback/schedule';
 import { videoOfPitch } from '@/utils/playback/video';
@@ -37,6 +37,10 @@ export function useStartupSearch(text: string): PagedQuery<StartupCard> {
 
 export function useDiscoverCountries(enabled: boolean): UseQueryResult<{ countries: string[] }> {
   return useRouteQuery('discoverCountries', undefined, { enabled });
+}
+
+export function prefetchProfile(id: string): void {
+  void prefetchRoute('getStartup', { params: { id } });
 }
 
 /** Marks a pitch as seen once it has played for a moment. Flicking past it does not count. */

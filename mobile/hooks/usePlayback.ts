@@ -1,7 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useStore } from 'zustand';
 import type { Playback } from '@/services/video/Playback';
-import { useIsLocked } from '@/store/lock';
 import { holds, IDLE_PLAYER, type PlayerState } from '@/utils/playback/schedule';
 import type { Video } from '@/utils/playback/video';
 import { useIsForeground } from './useIsForeground';
@@ -19,6 +18,5 @@ export function usePlayback<Value>(
 export function useIsScreenVisible(): boolean {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  const isLocked = useIsLocked();
-  return isFocused && isForeground && !isLocked;
+  return isFocused && isForeground;
 }

@@ -20,12 +20,7 @@ export function CardFacts({ card }: { card: StartupCard }) {
       >
         {card.name}
       </Text>
-      <Text
-        tone="white"
-        numberOfLines={3}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        className="text-[15px] leading-[21px]"
-      >
+      <Text tone="white" numberOfLines={3} maxFontSizeMultiplier={MAX_TEXT_SCALE} variant="small">
         {card.tagline}
       </Text>
       <Text

@@ -45,7 +45,7 @@ export function FeedControls({
   return (
     <>
       {card && (
-        <View className="absolute right-4" style={{ top }}>
+        <View className="absolute right-4 z-20" style={{ top }}>
           <IconButton
             variant="overlay"
             icon={paused ? 'play' : 'pause'}

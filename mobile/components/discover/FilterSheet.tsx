@@ -63,15 +63,13 @@ export function FilterSheet({ visible, filters, onApply, onClose }: FilterSheetP
         </View>
       }
     >
-      <View className="overflow-hidden rounded-card border border-line">
-        <SwitchRow
-          icon="eye-off-outline"
-          label={NOT_SEEN_YET}
-          detail="Only you know what you have watched."
-          value={chosen.unseen === 'true'}
-          onValueChange={(isOn) => change({ unseen: isOn ? 'true' : undefined })}
-        />
-      </View>
+      <SwitchRow
+        icon="eye-off-outline"
+        label={NOT_SEEN_YET}
+        detail="What you watch is private."
+        value={chosen.unseen === 'true'}
+        onValueChange={(isOn) => change({ unseen: isOn ? 'true' : undefined })}
+      />
       <Group title="Sector">
         <Chips
           label="Sector"

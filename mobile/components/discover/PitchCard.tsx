@@ -8,11 +8,14 @@ import { PlaybackTrouble } from '@/components/video/PlaybackTrouble';
 import { SeekBar } from '@/components/video/SeekBar';
 import { cn } from '@/design/cn';
 import type { Playback } from '@/services/video/Playback';
+import { useUser } from '@/store/session';
 import { toggleSound, useSound } from '@/store/sound';
 import type { Size, Video } from '@/utils/playback/video';
+import { ActionRail } from './ActionRail';
 import { CardButtons } from './CardButtons';
 import { CardFacts } from './CardFacts';
 import { Scrim } from './Scrim';
+import type { StanceQuestion } from './StanceSheets';
 
 const HOLD_AFTER_MS = 350;
 
@@ -24,12 +27,19 @@ interface PitchCardProps {
   hasPlayer: boolean;
   deferPoster: boolean;
   onHold: (isHeld: boolean) => void;
+  onAsk: (question: StanceQuestion) => void;
 }
 
 /** One startup in Discover. The three cards are recycled, so none keeps state about its startup. */
-export const PitchCard = memo(function PitchCard({ card, onHold, ...picture }: PitchCardProps) {
+export const PitchCard = memo(function PitchCard({
+  card,
+  onHold,
+  onAsk,
+  ...picture
+}: PitchCardProps) {
   const { video, playback } = picture;
   const muted = useSound((sound) => sound.muted);
+  const isInvestor = useUser().role === 'investor';
   const [isScrubbing, setIsScrubbing] = useState(false);
 
   return (
@@ -49,14 +59,6 @@ export const PitchCard = memo(function PitchCard({ card, onHold, ...picture }: P
         onPressOut={() => onHold(false)}
         className="absolute inset-0"
       />
-      <View
-        pointerEvents="box-none"
-        className={cn('z-10 flex-row items-end gap-2 pb-3 pl-4 pr-2', isScrubbing && 'opacity-0')}
-      >
-        <View pointerEvents="none" className="flex-1">
-          {muted && <Captions video={video} playback={playback} cues={card.captions} />}
-        </View>
-      </View>
       <View pointerEvents="box-none">
         <Scrim edge="bottom" />
         <SeekBar video={video} playback={playback} onScrubbing={setIsScrubbing} />
@@ -64,8 +66,17 @@ export const PitchCard = memo(function PitchCard({ card, onHold, ...picture }: P
           pointerEvents="box-none"
           className={cn('gap-3 px-4 pb-7', isScrubbing && 'opacity-0')}
         >
-          <CardFacts card={card} />
-          <CardButtons card={card} />
+          <View pointerEvents="box-none" className="min-h-[216px] flex-row items-end gap-1">
+            <View pointerEvents="none" className="flex-1">
+              {/* Out of the flow, so that nothing else moves as captions come and go. */}
+              <View className="absolute inset-x-0 bottom-full pb-3">
+                {muted && <Captions video={video} playback={playback} cues={card.captions} />}
+              </View>
+              <CardFacts card={card} />
+            </View>
+            {isInvestor && <ActionRail card={card} onAsk={onAsk} />}
+          </View>
+          <CardButtons card={card} isInvestor={isInvestor} />
         </View>
       </View>
       <PlaybackTrouble video={video} playback={playback} />

@@ -18,6 +18,7 @@ import { FeedControls } from './FeedControls';
 import { LastPage } from './LastPage';
 import { PitchCard } from './PitchCard';
 import { SlidingPage } from './SlidingPage';
+import { StanceSheets, type StanceQuestion } from './StanceSheets';
 
 const HELD_RATE = 2;
 
@@ -37,6 +38,7 @@ export function PitchFeed({ feed, frame, sideRoom, filters, onClearFilters }: Pi
   const muted = useSound((sound) => sound.muted);
   const hasSheetOpen = useOverlay((overlay) => overlay.sheets.length > 0);
   const [isHeld, setIsHeld] = useState(false);
+  const [question, setQuestion] = useState<StanceQuestion>();
 
   // With reduced motion nothing starts by itself, and the viewer's choice lasts from card to card.
   const reducesMotion = useReducedMotion();
@@ -96,6 +98,7 @@ export function PitchFeed({ feed, frame, sideRoom, filters, onClearFilters }: Pi
                     hasPlayer={visible || near === page}
                     deferPoster={!mayLoadPosters}
                     onHold={setIsHeld}
+                    onAsk={setQuestion}
                   />
                 )}
                 {near === cards.length && (
@@ -119,6 +122,7 @@ export function PitchFeed({ feed, frame, sideRoom, filters, onClearFilters }: Pi
         onTurn={pager.turn}
         onTogglePause={togglePause}
       />
+      {question && <StanceSheets question={question} onChange={setQuestion} />}
     </>
   );
 }

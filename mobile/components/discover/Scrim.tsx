@@ -12,8 +12,8 @@ const SCRIMS = {
   },
   bottom: {
     colors: [shade(0), shade(0.2), shade(0.62), shade(0.92)],
-    locations: [0, 0.16, 0.38, 1],
-    reach: { top: -120, bottom: 0 },
+    locations: [0, 0.15, 0.36, 1],
+    reach: { top: -80, bottom: 0 },
   },
 } as const;
 
