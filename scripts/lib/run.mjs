@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
 export const root = fileURLToPath(new URL('../..', import.meta.url));
@@ -32,6 +33,17 @@ export async function run(command, args, options) {
   });
   if (signal === 'SIGINT' || signal === 'SIGTERM') process.exit(130);
   if (code !== 0) throw new Error(`${[command, ...args].join(' ')} failed (${signal ?? code}).`);
+}
+
+/** The first address that a starting server prints, which it does once it is ready. */
+export function printedAddress(server) {
+  return new Promise((resolve, reject) => {
+    createInterface({ input: server.stdout }).on('line', (line) => {
+      const address = /http:\/\/[\w.]+:\d+/.exec(line);
+      if (address) resolve(address[0]);
+    });
+    server.once('exit', () => reject(new Error('The server ended before it was ready.')));
+  });
 }
 
 export function announce(message) {
