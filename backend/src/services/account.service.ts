@@ -5,6 +5,7 @@ import { sessions, users, type UserRow } from '../db/schema';
 import { inTransaction } from '../db/transaction';
 import { fieldRefusal, found, Refusal } from '../utils/refusal';
 import { hashPassword } from './auth.service';
+import { followRename } from './conversation.service';
 import { endSessionsOf, type Viewer } from './session.service';
 
 const byId = eq(users.id, sql.placeholder('userId'));
@@ -26,7 +27,9 @@ export async function rename(ctx: Context, viewer: Viewer, displayName: string):
   if (!displayName && viewer.role !== 'investor') {
     throw fieldRefusal('invalid', 'displayName', 'Your name signs what you write, so enter one.');
   }
-  return found((await updateName(ctx, { userId: viewer.id, displayName }))[0], 'account');
+  const [user] = await updateName(ctx, { userId: viewer.id, displayName });
+  if (viewer.role === 'investor') await followRename(ctx, viewer.id, displayName);
+  return found(user, 'account');
 }
 
 export async function setPassword(ctx: Context, viewer: Viewer, password: string): Promise<void> {

@@ -3,6 +3,7 @@ import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import * as table from '../db/schema';
 import { inTransaction } from '../db/transaction';
+import { emitChanged, findSides } from './conversation-events.service';
 import { endSessionsOf } from './session.service';
 
 /** Takes the person out of everything that others see. Triggers correct the counters. */
@@ -16,7 +17,7 @@ async function withdrawFromView({ db }: Context, userId: string): Promise<void> 
   await db.update(table.updates).set({ authorId: null }).where(eq(table.updates.authorId, userId));
 }
 
-export const closeAccount = (ctx: Context, userId: string): Promise<void> =>
+const close = (ctx: Context, userId: string): Promise<void> =>
   inTransaction(ctx, async (ctx) => {
     const account = eq(table.users.id, userId);
     // Mail to the address stops now, and the address is free for a new account.
@@ -36,6 +37,16 @@ export const closeAccount = (ctx: Context, userId: string): Promise<void> =>
     await withdrawFromView(ctx, userId);
     await endSessionsOf(ctx, userId);
   });
+
+export async function closeAccount(ctx: Context, userId: string): Promise<void> {
+  const wroteIn = ctx.db
+    .select({ id: table.messages.conversationId })
+    .from(table.messages)
+    .where(eq(table.messages.senderId, userId));
+  const affected = await findSides(ctx, inArray(table.conversations.id, wroteIn));
+  await close(ctx, userId);
+  emitChanged(ctx, affected);
+}
 
 export async function deleteClosedAccounts(ctx: Context): Promise<void> {
   const closedBefore = new Date(ctx.now().getTime() - LIMITS.deletionDays * 86_400_000);

@@ -29,9 +29,14 @@ export class Realtime {
     }
   }
 
-  emit<Name extends ServerEventName>(to: string[], name: Name, payload: ServerEvent<Name>): void {
+  emit<Name extends ServerEventName>(
+    to: string[],
+    name: Name,
+    payload: ServerEvent<Name>,
+    except: string[] = [],
+  ): void {
     // To socket.io, no room means everyone.
-    if (to.length > 0) this.io.to(to).emit(name, payload);
+    if (to.length > 0) this.io.to(to).except(except).emit(name, payload);
   }
 
   disconnect(from: string[]): void {
