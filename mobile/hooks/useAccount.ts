@@ -12,14 +12,18 @@ import { useServerForm, type FormOf } from './useServerForm';
 
 const EXPORT_TIMEOUT_MS = 60_000;
 
+export async function saveDisplayName(displayName: string): Promise<void> {
+  const me = await api('updateMe', { body: { displayName } });
+  patchRoute('getMe', {}, () => me);
+  setUser(me);
+}
+
 export function useDisplayNameForm(onSaved: () => void): FormOf<typeof routes.updateMe.body> {
   return useServerForm({
     schema: routes.updateMe.body,
     defaultValues: { displayName: useUser().displayName },
-    async send(body) {
-      const me = await api('updateMe', { body });
-      patchRoute('getMe', {}, () => me);
-      setUser(me);
+    async send({ displayName }) {
+      await saveDisplayName(displayName);
       onSaved();
     },
   });

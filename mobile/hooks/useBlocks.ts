@@ -19,7 +19,15 @@ async function changeBlocks(change: () => Promise<unknown>, outcome: string): Pr
     toast(messageOf(error));
     return false;
   }
-  queryClient.removeQueries({ queryKey: routeKey('listMessages'), type: 'inactive' });
+  // A screen that opens later would show the old answer while it refetches.
+  for (const name of [
+    'listMessages',
+    'listComments',
+    'getConversation',
+    'getStartupThread',
+  ] as const) {
+    queryClient.removeQueries({ queryKey: routeKey(name), type: 'inactive' });
+  }
   void refreshQueries({ predicate: (query) => query.meta?.live !== false });
   toast(outcome);
   return true;

@@ -6,6 +6,7 @@ import { messageOf } from '@/services/apiError';
 import { notifications } from '@/services/notifications';
 import { patchRoute } from '@/services/routeCache';
 import { useIsLocked, useLock } from '@/store/lock';
+import { useOpenThread } from '@/store/openThread';
 import { toast } from '@/store/overlay';
 import { subjectPathOf } from '@/utils/pushes';
 import { useIsForeground } from './useIsForeground';
@@ -19,7 +20,8 @@ export function usePushes(): void {
   const isLocked = useIsLocked();
 
   useServerEvent('push', (push) => {
-    const isOnScreen = isForeground && pathname === subjectPathOf(push);
+    const isInOpenThread = useOpenThread.getState().thread?.id === push.subjectId;
+    const isOnScreen = isInOpenThread || (isForeground && pathname === subjectPathOf(push));
     if (!isOnScreen) void notifications.show(push);
   });
 

@@ -11,6 +11,7 @@ import { viewerId, viewerIsFounder, viewerValues } from './conversation-access';
 import { notify } from './notification.service';
 import { roomsAmong, standingIn, type Destination, type Standing } from './participants.service';
 import type { Viewer } from './session.service';
+import { stillActive } from './visibility';
 
 const UNIQUE_VIOLATION = '23505';
 
@@ -65,7 +66,8 @@ const insertInto = (takeSlot: typeof nextSlot | typeof firstSlot) =>
         createdAt: slot.lastMessageAt,
         readAt: sql`null::timestamptz`.as('read_at'),
       })
-      .from(slot);
+      .from(slot)
+      .where(stillActive(viewerId));
     return db.with(slot).insert(messages).select(message).returning();
   });
 

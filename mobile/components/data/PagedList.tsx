@@ -21,7 +21,14 @@ type Rows<Item> = { query: PagedQuery<Item> } | { items: readonly Item[] };
 
 const idOf = (item: unknown) => (item as { id: string }).id;
 
-function NextPageState({ query }: { query: PagedQuery<unknown> }) {
+export async function loadNextPage(query: PagedQuery<unknown>): Promise<void> {
+  // Asking for a page during a refetch would cancel the refetch, so it is awaited first.
+  if (!query.hasNextPage) return;
+  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+  await query.fetchNextPage({ cancelRefetch: false });
+}
+
+export function NextPageState({ query }: { query: PagedQuery<unknown> }) {
   if (query.isFetchingNextPage) {
     return (
       <View className="items-center p-4">
@@ -61,13 +68,6 @@ export function PagedList<Item>({
     setIsPulled(true);
   }
 
-  async function loadMore() {
-    // Asking for a page during a refetch would cancel the refetch, so it is awaited first.
-    if (!query.hasNextPage) return;
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
-
   return (
     <FlashList
       ref={listRef}
@@ -77,7 +77,7 @@ export function PagedList<Item>({
       // New rows belong at the top of the screen, not hidden above it.
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: 80 }}
       contentContainerStyle={[items.length === 0 && { flexGrow: 1 }, contentContainerStyle]}
-      onEndReached={loadMore}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1.5}
       refreshControl={
         <RefreshControl

@@ -1,0 +1,1 @@
+export { StartupThreadScreen as default } from '@/components/messages/ThreadScreens';

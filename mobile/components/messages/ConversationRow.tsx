@@ -1,0 +1,105 @@
+import { WORDING, type Thread } from '@founder-video/contract';
+import { router, type Href } from 'expo-router';
+import { View } from 'react-native';
+import { Icon, Tap, Text, type Tone } from '@/components/ui';
+import { useMessageDraft, useUnsentMessages } from '@/hooks/useMessageDraft';
+import { clockTime, dayLabel } from '@/utils/dates';
+import { oneLine } from '@/utils/threadRows';
+import { ThreadAvatar } from './ThreadAvatar';
+
+type RowThread = Pick<Thread, 'kind' | 'title' | 'posterUrl' | 'nameRevealed'> &
+  Partial<Pick<Thread, 'unreadCount' | 'lastMessage' | 'readOnly'>>;
+
+interface Preview {
+  lead?: string;
+  tone?: Tone;
+  text: string;
+}
+
+function usePreview({ lastMessage, unreadCount }: RowThread, address: string): Preview {
+  const [draft] = useMessageDraft(address);
+  const unsent = useUnsentMessages().filter(({ input }) => input.params.id === address);
+  const refused = unsent.find(({ refusal }) => refusal !== null);
+  const pending = unsent.at(-1);
+  if (refused) return { lead: 'Not sent', tone: 'danger', text: refused.input.body.text };
+  if (pending) return { lead: WORDING.pending, text: pending.input.body.text };
+  if (draft.text.trim() && !unreadCount) return { lead: 'Draft', tone: 'accent', text: draft.text };
+  return {
+    lead: lastMessage?.mine ? 'You' : undefined,
+    text: lastMessage?.text ?? 'No messages yet',
+  };
+}
+
+function timeLabel(iso: string): string {
+  const day = dayLabel(iso);
+  return day === 'Today' ? clockTime(iso) : day;
+}
+
+interface ConversationRowProps {
+  thread: RowThread;
+  /** Where its drafts and unsent messages go. */
+  address: string;
+  href: Href;
+}
+
+export function ConversationRow({ thread, address, href }: ConversationRowProps) {
+  const { title, lastMessage, readOnly, unreadCount = 0 } = thread;
+  const { lead, tone = 'muted', text } = usePreview(thread, address);
+  const time = lastMessage && timeLabel(lastMessage.createdAt);
+  const isUnread = unreadCount > 0;
+  const preview = oneLine(text.slice(0, 200));
+  const spoken = [
+    title,
+    isUnread && `${unreadCount} unread`,
+    readOnly && 'read-only',
+    lead,
+    preview,
+    time,
+  ];
+
+  return (
+    <Tap
+      role="link"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => router.push(href)}
+      className="flex-row items-center gap-3 px-4"
+    >
+      <ThreadAvatar thread={thread} size={52} />
+      <View className="min-h-[78px] flex-1 justify-center gap-0.5 border-b border-line py-3">
+        <View className="flex-row items-center gap-1.5">
+          <Text weight="bold" numberOfLines={1} className="shrink">
+            {title}
+          </Text>
+          {thread.nameRevealed && <Icon name="eye-outline" size={15} tone="accent" />}
+          {readOnly && <Icon name="lock-closed-outline" size={14} tone="muted" />}
+          <Text
+            variant="detail"
+            tone={isUnread ? 'accent' : 'muted'}
+            className="ml-auto shrink-0 pl-1"
+          >
+            {time}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-3">
+          <Text
+            variant="small"
+            tone={isUnread ? 'ink' : 'muted'}
+            weight={isUnread ? 'semibold' : 'regular'}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {lead && <Text variant="small" tone={tone}>{`${lead}: `}</Text>}
+            {preview}
+          </Text>
+          {isUnread && (
+            <View className="min-h-5 min-w-5 items-center justify-center rounded-full bg-accent px-1.5">
+              <Text variant="detail" weight="bold" tone="onAccent">
+                {unreadCount > 99 ? '99+' : unreadCount}
+              </Text>
+            </View>
+          )}
+        </View>
+      </View>
+    </Tap>
+  );
+}

@@ -1,0 +1,71 @@
+import { LIMITS } from '@founder-video/contract';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { Avatar, Button, FormField, Icon, Sheet, SubmitButton, Text } from '@/components/ui';
+import type { IconName } from '@/components/ui';
+import { useRevealForm } from '@/hooks/useReveal';
+import { useUser } from '@/store/session';
+
+const CONSEQUENCES: [IconName, string][] = [
+  ['chatbubble-outline', 'The team may also work out which comments are yours.'],
+  ['arrow-undo-outline', 'You can hide your name again, but they may remember it.'],
+  ['lock-closed-outline', 'Your email, ratings, notes and interest stay private.'],
+];
+
+interface RevealSheetProps {
+  conversationId: string;
+  startupName: string;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function RevealSheet({ conversationId, startupName, visible, onClose }: RevealSheetProps) {
+  const { displayName } = useUser();
+  const form = useRevealForm(conversationId, onClose);
+
+  // The name can also change in Settings.
+  const { setValue } = form;
+  useEffect(() => setValue('displayName', displayName), [setValue, displayName]);
+
+  return (
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      title="Reveal your name?"
+      description={`Every founder of ${startupName} will see it in this conversation. Other startups will not.`}
+      footer={
+        <>
+          <SubmitButton form={form} label="Reveal" />
+          <Button label="Stay anonymous" variant="secondary" onPress={onClose} />
+        </>
+      }
+    >
+      {displayName ? (
+        <View className="flex-row items-center gap-3 rounded-control border border-line p-3">
+          <Avatar name={displayName} size={40} />
+          <Text weight="bold" className="flex-1">
+            {displayName}
+          </Text>
+        </View>
+      ) : (
+        <FormField
+          control={form.control}
+          name="displayName"
+          label="Display name"
+          limit={LIMITS.displayName}
+          autoComplete="name"
+          autoCapitalize="words"
+          returnKeyType="done"
+        />
+      )}
+      {CONSEQUENCES.map(([icon, text]) => (
+        <View key={icon} className="flex-row items-center gap-3 px-1">
+          <Icon name={icon} size={18} tone="accent" />
+          <Text variant="small" tone="secondary" className="flex-1">
+            {text}
+          </Text>
+        </View>
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,120 @@
+import type { Message, ServerEvent, Thread } from '@founder-video/contract';
+import type { InfiniteData } from '@tanstack/react-query';
+import { useOpenThread } from '@/store/openThread';
+import { toast } from '@/store/overlay';
+import type { UnsentMessage } from '@/utils/threadRows';
+import { onDelivered, onRefused } from './outbox';
+import { queryClient } from './queryClient';
+import {
+  findPagedItem,
+  pagedKey,
+  patchPagedItems,
+  patchRoute,
+  prependPagedItem,
+  refreshRoute,
+  routeKey,
+} from './routeCache';
+import { onServerEvent } from './socket';
+
+const byId = (id: string) => ({ params: { id } });
+
+function refreshOverview(): void {
+  void refreshRoute('listConversations');
+  void refreshRoute('getUnreadCount');
+  void refreshRoute('getTeamChat');
+}
+
+/** A message can come twice, by event and by answer, and the later copy may be the older news. */
+function addMessage(message: Message): void {
+  if (findPagedItem('listMessages', ({ id }) => id === message.id)) return;
+  prependPagedItem('listMessages', byId(message.conversationId), message);
+}
+
+export function markSeen({
+  conversationId,
+  position,
+  byFounder,
+}: ServerEvent<'message:read'>): void {
+  patchPagedItems('listMessages', byId(conversationId), (message) =>
+    !message.seen && message.fromFounder !== byFounder && message.position <= position
+      ? { ...message, seen: true }
+      : message,
+  );
+  refreshOverview();
+}
+
+/** Puts a conversation as the server has just described it on every screen. */
+export function showThread(thread: Thread & { id: string }): void {
+  patchRoute('getConversation', byId(thread.id), () => thread);
+  patchRoute('getStartupThread', byId(thread.startupId), () => thread);
+  patchPagedItems('listConversations', {}, (row) => (row.id === thread.id ? thread : row));
+}
+
+export function refreshConversation(id: string): void {
+  // A screen that opens later would show the old answer, hidden name and all, while it refetches.
+  for (const queryKey of [routeKey('getConversation', byId(id)), routeKey('listConversations')]) {
+    queryClient.removeQueries({ queryKey, type: 'inactive' });
+  }
+  void refreshRoute('getConversation', byId(id));
+  void refreshRoute('getStartupThread');
+  void refreshRoute('listMessages', byId(id));
+  refreshOverview();
+}
+
+/** Keeps the newest page only, so that opening the thread again costs one request. */
+export function forgetHistory(conversationId: string): void {
+  const queryKey = pagedKey('listMessages', byId(conversationId));
+  const query = queryClient.getQueryCache().find<InfiniteData<unknown>>({ queryKey });
+  const data = query?.state.data;
+  if (!data || data.pages.length === 1 || query.isActive()) return;
+  query.setState({ data: { pages: data.pages.slice(0, 1), pageParams: [undefined] } });
+}
+
+/** The first message gives a thread its id, and stays on screen while the thread is fetched. */
+function openWith(message: Message, startupId: string): void {
+  const queryKey = pagedKey('listMessages', byId(message.conversationId));
+  if (queryClient.getQueryData(queryKey) === undefined) {
+    const data = { pages: [{ items: [message], nextCursor: null }], pageParams: [undefined] };
+    queryClient.setQueryData(queryKey, data, { updatedAt: 0 });
+  }
+  patchRoute('getStartupThread', byId(startupId), (thread) =>
+    thread.id ? thread : { ...thread, id: message.conversationId },
+  );
+}
+
+function noteDelivery(message: Message): void {
+  const { conversationId, text, mine, createdAt } = message;
+  addMessage(message);
+  // The row would show its earlier preview between "Pending" and the refetch.
+  patchPagedItems('listConversations', {}, (row) =>
+    row.id === conversationId && (row.lastMessage?.createdAt ?? '') < createdAt
+      ? { ...row, lastMessage: { text, mine, createdAt } }
+      : row,
+  );
+  refreshOverview();
+}
+
+function noteRefusal(_error: unknown, { input }: UnsentMessage): void {
+  // The thread may have become read-only.
+  void refreshRoute('getConversation');
+  void refreshRoute('getStartupThread');
+  const open = useOpenThread.getState().thread;
+  const isOnScreen = [open?.id, open?.startupId].includes(input.params.id);
+  if (!isOnScreen) toast('A message was not sent. You will find it in its conversation.');
+}
+
+onServerEvent('message:new', (message) => {
+  addMessage(message);
+  refreshOverview();
+  // It may be a first message, sent from another phone.
+  if (message.mine && message.position === 1) void refreshRoute('getStartupThread');
+});
+onServerEvent('message:read', markSeen);
+onServerEvent('conversation:changed', ({ conversationId }) => refreshConversation(conversationId));
+onDelivered('sendMessage', noteDelivery);
+onDelivered('messageStartup', (message, { input }) => {
+  openWith(message, input.params.id);
+  noteDelivery(message);
+});
+onRefused('sendMessage', noteRefusal);
+onRefused('messageStartup', noteRefusal);
