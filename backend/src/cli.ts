@@ -1,5 +1,6 @@
 import { program } from 'commander';
 import { runDemo } from './commands/demo';
+import { inviteStaff } from './commands/invite-staff';
 import { runApi, runWorker } from './commands/production';
 import { readEnv, SetupError } from './config/env';
 
@@ -19,6 +20,11 @@ program
   .command('worker')
   .description('run a production worker: video, mail, notifications and deletion')
   .action(() => runWorker(readEnv(process.env)));
+
+program
+  .command('invite-staff <email>')
+  .description('invite someone to create a staff account')
+  .action((email: string) => inviteStaff(readEnv(process.env), email));
 
 try {
   await program.parseAsync();

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { commentEvents } from './comment';
 import { conversationEvents } from './conversation';
+import { moderationEvents } from './moderation';
 import { notificationEvents } from './notification';
 import { updateEvents } from './update';
 
@@ -9,6 +10,7 @@ export const serverEvents = {
   ...updateEvents,
   ...commentEvents,
   ...notificationEvents,
+  ...moderationEvents,
 };
 
 export type ServerEventName = keyof typeof serverEvents;

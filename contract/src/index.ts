@@ -22,6 +22,7 @@ export * from './review';
 export * from './route';
 export * from './routes';
 export * from './startup';
+export * from './startup-flow';
 export * from './system';
 export * from './update';
 export * from './upload-loop';

@@ -6,6 +6,7 @@ export const LIMITS = {
   passwordMinLength: 8,
   passwordMaxBytes: 72,
   signInLinkMinutes: 15,
+  invitationDays: 14,
   deletionDays: 14,
   displayName: 60,
   startupName: 60,

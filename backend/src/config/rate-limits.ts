@@ -13,6 +13,7 @@ export const RATE_LIMITS = {
   // By network address, with room for an office or a conference behind one.
   signUp: { count: 60, per: 'hour', what: 'sign-ups' },
   signIn: { count: 300, per: '15 minutes', what: 'sign-in attempts' },
+  application: { count: 10, per: 'hour', what: 'applications' },
   linkRequest: { count: 60, per: 'hour', what: 'sign-in link requests' },
   applicationUpload: { count: 20, per: 'hour', what: 'pitch video uploads' },
 

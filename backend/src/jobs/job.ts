@@ -5,6 +5,8 @@ import type { Notification } from '../services/notification.service';
 /** Payloads hold ids only: they sit in the job table, and a job may run more than once. */
 export interface JobPayloads {
   'send-sign-in-link': { userId: string };
+  'send-invitation': { invitationId: string };
+  'confirm-application': { startupId: string };
   notify: Notification;
   'process-photo': { mediaId: string };
   'process-video': { mediaId: string };

@@ -1,4 +1,6 @@
+import { confirmApplication } from '../services/application.service';
 import { deleteClosedAccounts } from '../services/closure.service';
+import { mailInvitation } from '../services/invitation.service';
 import { processUpload } from '../services/media-processing.service';
 import { removeMediaFiles, sweepMedia } from '../services/media-sweep.service';
 import { notify } from '../services/notification.service';
@@ -9,6 +11,8 @@ import type { Job, JobName } from './job';
 
 export const jobs: { [Name in JobName]: Job<Name> } = {
   'send-sign-in-link': { run: mailSignInLink, concurrency: 2 },
+  'send-invitation': { run: mailInvitation },
+  'confirm-application': { run: confirmApplication },
   notify: { run: notify },
   // Apart, so that a photo never waits behind a video.
   'process-photo': { run: processUpload, concurrency: 2 },

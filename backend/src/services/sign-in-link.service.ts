@@ -7,7 +7,7 @@ import { inTransaction } from '../db/transaction';
 import { enqueue } from '../jobs/enqueue';
 import { fieldRefusal, Refusal } from '../utils/refusal';
 import { fingerprint, randomToken } from '../utils/secrets';
-import { signInLinkMail } from '../views/sign-in-mail.view';
+import { signInLinkMail } from '../views/mail.view';
 import { findByEmail } from './auth.service';
 import { endSessionsOf, startSession, type NewSession } from './session.service';
 

@@ -1,4 +1,5 @@
 import { idSchema, type Page } from '@founder-video/contract';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { Refusal } from './refusal';
 
@@ -51,3 +52,12 @@ export const mapPage = <Row, Item>(page: Page<Row>, view: (row: Row) => Item): P
   items: page.items.map((row) => view(row)),
   nextCursor: page.nextCursor,
 });
+
+const cursorKey = sql`(${sql.placeholder('cursorAt')}, ${sql.placeholder('cursorId')})`;
+
+/** The rows that follow `readTimeCursor`'s values in a newest-first list. */
+export const olderThanCursor = (time: SQLWrapper, id: SQLWrapper): SQL =>
+  sql`(${time}, ${id}) < ${cursorKey}`;
+
+export const newerThanCursor = (time: SQLWrapper, id: SQLWrapper): SQL =>
+  sql`(${time}, ${id}) > ${cursorKey}`;

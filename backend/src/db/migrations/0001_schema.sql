@@ -18,7 +18,7 @@ CREATE TABLE "invitations" (
 	"email" text NOT NULL,
 	"role" "role" NOT NULL,
 	"startup_id" uuid,
-	"token_hash" text,
+	"token_hash" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "invitations_tokenHash_unique" UNIQUE("token_hash"),
@@ -61,10 +61,13 @@ CREATE TABLE "users" (
 	"birth_date" date NOT NULL,
 	"startup_id" uuid,
 	"status" "user_status" DEFAULT 'active' NOT NULL,
+	"suspension_id" uuid,
 	"suspension_reason" text,
+	"suspended_at" timestamp (3) with time zone,
 	"close_requested_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_suspensionId_unique" UNIQUE("suspension_id"),
 	CONSTRAINT "only_founders_have_a_startup" CHECK ("users"."startup_id" is null or "users"."role" = 'founder')
 );
 --> statement-breakpoint
@@ -399,6 +402,7 @@ CREATE INDEX "sign_in_links_user_id_index" ON "sign_in_links" USING btree ("user
 CREATE INDEX "users_startup_id_index" ON "users" USING btree ("startup_id") WHERE "users"."startup_id" is not null;--> statement-breakpoint
 CREATE INDEX "users_close_requested_at_index" ON "users" USING btree ("close_requested_at") WHERE "users"."close_requested_at" is not null;--> statement-breakpoint
 CREATE INDEX "users_role_index" ON "users" USING btree ("role") WHERE "users"."role" = 'staff';--> statement-breakpoint
+CREATE INDEX "users_suspended_at_suspension_id_index" ON "users" USING btree ("suspended_at","suspension_id") WHERE "users"."status" = 'suspended';--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_team_chat_per_startup" ON "conversations" USING btree ("startup_id") WHERE "conversations"."kind" = 'founder_team';--> statement-breakpoint
 CREATE INDEX "conversations_investor_id_last_message_at_id_index" ON "conversations" USING btree ("investor_id","last_message_at","id");--> statement-breakpoint
@@ -420,6 +424,7 @@ CREATE INDEX "profile_drafts_pitch_media_id_index" ON "profile_drafts" USING btr
 CREATE INDEX "profile_revisions_pitch_media_id_index" ON "profile_revisions" USING btree ("pitch_media_id");--> statement-breakpoint
 CREATE INDEX "startups_discover_order_id_index" ON "startups" USING btree ("discover_order","id") WHERE "startups"."status" = 'live';--> statement-breakpoint
 CREATE INDEX "startups_status_created_at_id_index" ON "startups" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "startups_created_at_id_index" ON "startups" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "startups_pitch_media_id_index" ON "startups" USING btree ("pitch_media_id");--> statement-breakpoint
 CREATE INDEX "startups_country_index" ON "startups" USING btree ("country") WHERE "startups"."status" = 'live';--> statement-breakpoint
 CREATE INDEX "startups_search_name_index" ON "startups" USING gin ("search_name" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint

@@ -33,7 +33,10 @@ export const users = pgTable(
     /** The startup of a founder; null once they have left its team. */
     startupId: refersTo(() => startups.id),
     status: userStatus().notNull().default('active'),
+    /** How staff refer to a suspended account without learning its id. */
+    suspensionId: uuid().unique(),
     suspensionReason: text(),
+    suspendedAt: instant(),
     closeRequestedAt: instant(),
     createdAt: instantNow(),
   },
@@ -47,6 +50,9 @@ export const users = pgTable(
     index()
       .on(t.role)
       .where(sql`${t.role} = 'staff'`),
+    index()
+      .on(t.suspendedAt, t.suspensionId)
+      .where(sql`${t.status} = 'suspended'`),
     check('only_founders_have_a_startup', sql`${t.startupId} is null or ${t.role} = 'founder'`),
   ],
 );
@@ -102,8 +108,7 @@ export const invitations = pgTable(
     email: text().notNull(),
     role: role().notNull(),
     startupId: uuid().references(() => startups.id, { onDelete: 'cascade' }),
-    /** Null until the mail is sent. */
-    tokenHash: text().unique(),
+    tokenHash: text().notNull().unique(),
     expiresAt: instant().notNull(),
     createdAt: instantNow(),
   },

@@ -32,6 +32,7 @@ export const reports = pgTable(
   },
   (t) => [index().on(t.state, t.createdAt, t.id), index().on(t.reporterId), index().on(t.authorId)],
 );
+export type ReportRow = typeof reports.$inferSelect;
 
 /** Tells a person what staff removed, and why. */
 export const notices = pgTable(
@@ -46,6 +47,7 @@ export const notices = pgTable(
   },
   (t) => [index().on(t.userId, t.createdAt)],
 );
+export type NoticeRow = typeof notices.$inferSelect;
 
 export const staffActions = pgTable(
   'staff_actions',
@@ -69,3 +71,4 @@ export const announcements = pgTable('announcements', {
   text: text().notNull(),
   createdAt: instantNow(),
 });
+export type AnnouncementRow = typeof announcements.$inferSelect;

@@ -91,6 +91,7 @@ export const startups = pgTable(
       .on(t.discoverOrder, t.id)
       .where(sql`${t.status} = 'live'`),
     index().on(t.status, t.createdAt, t.id),
+    index().on(t.createdAt, t.id),
     index().on(t.pitchMediaId),
     index()
       .on(t.country)
@@ -171,3 +172,4 @@ export const profileRevisions = pgTable(
   },
   (t) => [unique().on(t.startupId, t.number), index().on(t.pitchMediaId)],
 );
+export type RevisionRow = typeof profileRevisions.$inferSelect;
