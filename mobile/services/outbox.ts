@@ -10,7 +10,7 @@ import { onChanceToReconnect } from './network';
 
 export type { OutboxEntry };
 
-const FIRST_RETRY_MS = 250;
+const RETRY_STEP_MS = 250;
 const LONGEST_RETRY_MS = 30_000;
 /** An entry that breaks the server again and again must not hold up the others for ever. */
 const MAX_SERVER_ERRORS = 12;
@@ -109,7 +109,8 @@ export function startOutbox(accountId: string): () => void {
         failures = 0;
         serverErrors = 0;
       } else if (isRunning()) {
-        const delay = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
+        // The first retry is immediate, since a stale connection is the usual cause.
+        const delay = Math.min(RETRY_STEP_MS * (2 ** failures++ - 1), LONGEST_RETRY_MS);
         retryTimer = setTimeout(retryNow, delay);
       }
     } finally {
