@@ -30,10 +30,10 @@ function project(platform) {
       ...preset.transformIgnorePatterns.slice(1),
     ],
     // The router's test helper turns fake timers on, but the server runs on real time.
+    // `hrtime` is left to be faked, because a list that spares everything is read as sparing nothing.
     fakeTimers: {
       doNotFake: [
         'Date',
-        'hrtime',
         'nextTick',
         'performance',
         'queueMicrotask',
