@@ -98,4 +98,6 @@ export function saveNote(row: Interest, text: string): void {
 onDelivered('saveNote', (_answer, { input, createdAt }) => {
   reviseCachedStance(input.params.id, (row) => withNote(row, input.body.text, createdAt));
   markListsStale();
+  // It may have been fetched while the note was still waiting, and so lack the startup.
+  void refreshRoute('listNoted');
 });

@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import { follows, fundInterests, notes, ratings, startups } from '../db/schema';
 import { found } from '../utils/refusal';
-import { startupIsLive } from './visibility';
+import { startupIsLive, stillActive } from './visibility';
 
 export type Pair = { userId: string; startupId: string };
 
@@ -43,10 +43,13 @@ export const clearRating = remover(ratings);
 export const forgetInterest = remover(fundInterests);
 export const deleteNote = remover(notes);
 
+/** A follow or an interest is counted for founders, so none may slip past a closure. */
+const mayBeCounted = sql`${startupIsLive} and ${stillActive(placeholder('userId'))}`;
+
 const upsertFollow = prepared((db) =>
   db
     .insert(follows)
-    .select(rowIf(startupIsLive, sql`${time('at')}, ${time('updatesSeenAt')}`))
+    .select(rowIf(mayBeCounted, sql`${time('at')}, ${time('updatesSeenAt')}`))
     // Unlike doing nothing, this returns the row, which tells a repeat from a hidden startup.
     .onConflictDoUpdate({
       target: [follows.userId, follows.startupId],
@@ -100,7 +103,7 @@ const isActive = eq(fundInterests.state, sql`'active'`);
 const upsertInterest = prepared((db) =>
   db
     .insert(fundInterests)
-    .select(rowIf(startupIsLive, sql`${placeholder('level')}::fund_level, 'active', ${time('at')}`))
+    .select(rowIf(mayBeCounted, sql`${placeholder('level')}::fund_level, 'active', ${time('at')}`))
     .onConflictDoUpdate({
       target: [fundInterests.userId, fundInterests.startupId],
       set: {

@@ -52,7 +52,7 @@ function Audience({ total, countries, activeFundInterests }: Followers) {
         <Figure
           icon="hand-left-outline"
           label="I'd fund this"
-          detail="Active, non-binding"
+          detail="Active signals"
           value={activeFundInterests}
         />
       </View>
@@ -70,7 +70,7 @@ function Audience({ total, countries, activeFundInterests }: Followers) {
         </Card>
       )}
       <Notice icon="eye-off-outline">
-        {`You see totals, never people. Countries with fewer than ${LIMITS.smallestCountryGroup} followers are grouped under "Other".`}
+        {`You see totals, never people, and a signal binds nobody. Countries with fewer than ${LIMITS.smallestCountryGroup} followers are grouped under "Other".`}
       </Notice>
     </>
   );

@@ -1,4 +1,9 @@
-import { LIMITS, type Interest, type InterestSort } from '@founder-video/contract';
+import {
+  LIMITS,
+  type Interest,
+  type InterestList,
+  type InterestSort,
+} from '@founder-video/contract';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
@@ -28,6 +33,20 @@ const SEGMENTS = [
   { value: 'liked', label: 'Liked updates' },
 ] as const;
 type Segment = (typeof SEGMENTS)[number]['value'];
+
+/** Says what the date on each row is the date of. */
+const BY_DATE: Record<InterestList, string> = {
+  following: 'By date followed',
+  rated: 'By date rated',
+  funding: 'By date of your last change',
+  noted: 'By date written',
+  all: 'Newest first',
+};
+
+const SCOPES: Partial<Record<InterestList, string>> = { noted: 'Your notes', all: 'All interests' };
+
+const captionOf = (list: InterestList, sort: InterestSort) =>
+  [SCOPES[list], sort === 'date' ? BY_DATE[list] : SORTS[sort].detail].filter(Boolean).join(' · ');
 
 function SavedLists() {
   useSavedLists();
@@ -72,7 +91,6 @@ export function InterestsScreen() {
   const [settledText] = useDebounce(search?.text.trim() ?? '', TYPING_PAUSE_MS);
   const q = search?.text ? settledText : '';
   const list = !search ? segment : q === '' ? 'noted' : 'all';
-  const scope = q === '' ? 'Your notes' : 'In all your interests';
 
   return (
     <Screen
@@ -137,14 +155,10 @@ export function InterestsScreen() {
           q={q}
           onEdit={edit}
           heading={
-            search ? (
-              <ListCaption caption={`${scope} · ${SORTS[sort].detail}`} />
-            ) : (
-              <ListCaption
-                caption={SORTS[sort].detail}
-                onOpenNotes={() => setSearch({ text: '', autoFocus: false })}
-              />
-            )
+            <ListCaption
+              caption={captionOf(list, sort)}
+              onOpenNotes={search ? undefined : () => setSearch({ text: '', autoFocus: false })}
+            />
           }
         />
       )}

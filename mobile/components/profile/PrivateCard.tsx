@@ -64,7 +64,7 @@ export function PrivateCard({ startup, onOpenInterest }: PrivateCardProps) {
         visible={isWriting}
         onClose={stopWriting}
         title={startup.name}
-        description="Only you can see this note. You will find it in My interests."
+        description="Only you can see it. It is kept in My interests."
         footer={<Button label="Done" onPress={stopWriting} />}
       >
         <NoteField startup={startup} autoFocus />

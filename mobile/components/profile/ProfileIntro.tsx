@@ -21,7 +21,7 @@ export function ProfileIntro({ heading, action, children }: PropsWithChildren<Pr
     <View className="gap-3 px-4 pb-2 pt-4">
       {heading.featured && <FeaturedMark />}
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <View className="min-w-[52%] flex-1">
+        <View className="min-w-[48%] flex-1">
           <Text variant="title">{heading.name}</Text>
           <Text variant="detail" tone="muted">
             {startupFacts(heading)}
@@ -30,7 +30,7 @@ export function ProfileIntro({ heading, action, children }: PropsWithChildren<Pr
         {action}
       </View>
       <Text tone="secondary">{heading.tagline}</Text>
-      <Notice>{WORDING.disclaimer}</Notice>
+      <Notice className="gap-2 pr-1">{WORDING.disclaimer}</Notice>
       {children}
     </View>
   );

@@ -62,8 +62,8 @@ export function FundInterestSheet({ startup, onClosed, ...sheet }: StanceSheetPr
           />
         ))}
       </View>
-      <Notice icon="eye-off-outline">
-        {`${startup.name} sees only a total, never you or your level.`}
+      <Notice icon="eye-off-outline" className="gap-2 pr-1">
+        Founders see a total, never you or your level.
       </Notice>
     </Sheet>
   );

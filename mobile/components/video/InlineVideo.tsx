@@ -72,7 +72,7 @@ export function InlineVideo({
           onPress={() => useInUse.setState(claim, true)}
           className="absolute inset-0 items-center justify-center"
         >
-          <Poster video={video} />
+          <Poster video={video} banner />
           <PlayDisc />
           <View className="absolute bottom-3 right-3 rounded-full bg-black/70 px-2 py-0.5">
             <Text variant="detail" tone="white" weight="semibold">
