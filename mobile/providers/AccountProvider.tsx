@@ -6,6 +6,7 @@ import { useConnection } from '@/hooks/useConnection';
 import { useRestoredUploads } from '@/hooks/useRestoredUploads';
 import { queryClient } from '@/services/queryClient';
 import { savedCacheOptions } from '@/services/savedCache';
+import '@/services/updateSync';
 import { useUser } from '@/store/session';
 
 /** What runs for as long as one account is signed in. */

@@ -1,5 +1,6 @@
-import type { ServerEventName, ServerEvents } from '@founder-video/contract';
+import { WATCH_UPDATE, type ServerEventName, type ServerEvents } from '@founder-video/contract';
 import { io } from 'socket.io-client';
+import { createStore } from 'zustand';
 import { createListeners } from './listeners';
 import { noteServerAnswered, noteServerSilent, onChanceToReconnect } from './network';
 import { refreshQueries, refreshRoute } from './routeCache';
@@ -12,6 +13,14 @@ const listeners = createListeners<ServerEvents>();
 
 /** Listeners outlive connections and sign-ins. Returns the function that removes this one. */
 export const onServerEvent = listeners.add;
+
+const watchedUpdate = createStore<string | null>(() => null);
+
+/** Asks for one update's `comment:new` events until the returned function is called. */
+export function watchUpdate(id: string): () => void {
+  watchedUpdate.setState(id, true);
+  return () => watchedUpdate.setState((watched) => (watched === id ? null : watched), true);
+}
 
 /** Keeps a socket open for this sign-in until the returned function is called. */
 export function startSocket(token: string): () => void {
@@ -40,10 +49,14 @@ export function startSocket(token: string): () => void {
     retryTimer = setTimeout(reconnectNow, delay);
   }
 
+  const sayWatched = () => socket.connected && socket.emit(WATCH_UPDATE, watchedUpdate.getState());
+  const stopWatchingUpdate = watchedUpdate.subscribe(sayWatched);
+
   socket.onAny((name: ServerEventName, payload: unknown) => listeners.tell(name, payload));
   socket.on('connect', () => {
     rejections = 0;
     noteServerAnswered();
+    sayWatched();
     // Events are not replayed, so whatever was read before this moment may have missed some.
     void refreshQueries({ predicate: (query) => query.meta?.live === true });
   });
@@ -59,6 +72,7 @@ export function startSocket(token: string): () => void {
   return () => {
     clearTimeout(retryTimer);
     stopWatchingNetwork();
+    stopWatchingUpdate();
     socket.disconnect();
   };
 }

@@ -14,6 +14,8 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   items?: readonly Item[];
   empty: ReactNode;
   skeleton?: ReactNode;
+  /** Refreshes what else the screen shows. */
+  onPull?: () => void;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -53,6 +55,7 @@ export function PagedList<Item>({
   items = query.items as Item[],
   empty,
   skeleton,
+  onPull,
   ref,
   contentContainerStyle,
   ...list
@@ -66,6 +69,7 @@ export function PagedList<Item>({
   function refresh() {
     void query.refetch().finally(() => setIsPulled(false));
     setIsPulled(true);
+    onPull?.();
   }
 
   return (

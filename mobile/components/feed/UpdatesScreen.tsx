@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { OfflineBanner } from '@/components/data/OfflineBanner';
+import { EmptyState, Header, IconButton, Screen } from '@/components/ui';
+import { useTeamUpdates } from '@/hooks/useUpdates';
+import { useUser } from '@/store/session';
+import { UpdateList } from './UpdateList';
+
+function TeamUpdates({ startupId }: { startupId: string }) {
+  return (
+    <UpdateList
+      query={useTeamUpdates(startupId)}
+      empty={
+        <EmptyState
+          icon="megaphone-outline"
+          title="No updates yet"
+          message="Once your profile is live, what you post here reaches your followers' Feed."
+          action={{ label: 'Write an update', onPress: () => router.push('/compose') }}
+        />
+      }
+    />
+  );
+}
+
+/** The founder's first tab. */
+export function UpdatesScreen() {
+  const { startupId } = useUser();
+  const discover = (
+    <IconButton
+      icon="play-circle-outline"
+      label="Discover"
+      onPress={() => router.navigate('/discover')}
+    />
+  );
+  return (
+    <Screen tab header={<Header title="Updates" actions={discover} />}>
+      <OfflineBanner />
+      {startupId ? (
+        <TeamUpdates startupId={startupId} />
+      ) : (
+        <EmptyState
+          icon="people-outline"
+          title="You are no longer on a team"
+          message="Your updates stay with the startup. You can still browse Discover."
+        />
+      )}
+    </Screen>
+  );
+}
