@@ -37,13 +37,18 @@ function serialize(client: PersistedClient): string {
       return count <= MAX_QUERIES_PER_ROUTE;
     })
     .map(firstPageOf);
-  // A write that was still waiting at sign-out must not bring the data back.
-  const isSignedIn = useSession.getState().user !== null;
-  const clientState = { mutations: [], queries: isSignedIn ? queries : [] };
-  return JSON.stringify({ ...client, clientState });
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'cache', serialize });
+const storage = {
+  getItem: (key: string) => AsyncStorage.getItem(key),
+  removeItem: (key: string) => AsyncStorage.removeItem(key),
+  // A write that was still waiting at sign-out must not bring the data back.
+  setItem: (key: string, value: string) =>
+    useSession.getState().user && AsyncStorage.setItem(key, value),
+};
+
+const persister = createAsyncStoragePersister({ storage, key: 'cache', serialize });
 
 onSessionEnd(() => void persister.removeClient());
 

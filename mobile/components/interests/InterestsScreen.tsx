@@ -8,8 +8,8 @@ import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { OfflineBanner } from '@/components/data/OfflineBanner';
+import { LikedUpdates } from '@/components/feed/LikedUpdates';
 import {
-  EmptyState,
   Header,
   Icon,
   IconButton,
@@ -20,6 +20,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useSavedLists } from '@/hooks/useInterests';
+import { useLikedUpdates } from '@/hooks/useUpdates';
 import { EditSheet } from './EditSheet';
 import { InterestRows } from './InterestRows';
 import { SORTS, SortSheet } from './SortSheet';
@@ -50,6 +51,7 @@ const captionOf = (list: InterestList, sort: InterestSort) =>
 
 function SavedLists() {
   useSavedLists();
+  useLikedUpdates();
   return null;
 }
 
@@ -146,7 +148,7 @@ export function InterestsScreen() {
         )}
       </View>
       {list === 'liked' ? (
-        <EmptyState icon="heart-outline" title="No liked updates yet" />
+        <LikedUpdates />
       ) : (
         <InterestRows
           key={`${search ? 'search' : list} ${sort}`}

@@ -1,10 +1,11 @@
-import type { StartupCard } from '@founder-video/contract';
+import type { StartupCard, StartupProfile } from '@founder-video/contract';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/data/OfflineBanner';
 import { QueryState } from '@/components/data/QueryState';
+import { StartupUpdates } from '@/components/feed/StartupUpdates';
 import { ReportSheet } from '@/components/safety/ReportSheet';
 import { FollowButton } from '@/components/stance/FollowButton';
 import { FundInterestSheet } from '@/components/stance/FundInterestSheet';
@@ -19,17 +20,29 @@ import { ProfileBody } from './ProfileBody';
 import { ProfileIntro } from './ProfileIntro';
 import { SectionsSkeleton } from './ProfileSkeleton';
 import type { TopBarAction } from './ProfileTopBar';
-import { sectionsOf } from './Section';
+import { sectionsOf, type ProfileSection } from './Section';
 
 function ApprovalDate({ approvedAt }: { approvedAt: string }) {
   return (
-    <View className="mt-3 flex-row items-center gap-2 px-4 pb-2">
+    <View className="mt-4 flex-row items-center gap-2">
       <Icon name="document-text-outline" size={14} tone="muted" />
       <Text variant="detail" tone="muted" className="flex-1">
         {`The founders approved this profile on ${longDate(approvedAt)}.`}
       </Text>
     </View>
   );
+}
+
+/** The date closes the part that the founders approved. Their updates follow it. */
+function liveSectionsOf(profile: StartupProfile): ProfileSection[] {
+  const approved = sectionsOf(profile, toDate(profile.approvedAt));
+  const footnote = <ApprovalDate approvedAt={profile.approvedAt} />;
+  return [
+    ...approved.map((section) =>
+      section === approved.at(-1) ? { ...section, footnote } : section,
+    ),
+    { title: 'Updates', body: <StartupUpdates startupId={profile.id} /> },
+  ];
 }
 
 /** The top of the page needs only the card, so it is there before the profile has arrived. */
@@ -43,8 +56,14 @@ export function LiveProfile({ card, query }: { card: StartupCard; query: Profile
   const closeSheet = () => setSheet(undefined);
   useMarkUpdatesSeen(card);
 
-  const message = (about?: { section: string; quote: string }) =>
-    router.push({ pathname: '/startups/[id]/message', params: { id, ...about } });
+  const message = useCallback(
+    (section?: string, quote?: string) =>
+      router.push({
+        pathname: '/startups/[id]/message',
+        params: { id, ...(section && { section, quote }) },
+      }),
+    [id],
+  );
 
   const share: TopBarAction = {
     icon: 'share-outline',
@@ -57,7 +76,7 @@ export function LiveProfile({ card, query }: { card: StartupCard; query: Profile
     onPress: () => setSheet('report'),
   };
 
-  const sections = profile ? [...sectionsOf(profile, toDate(profile.approvedAt))] : [];
+  const sections = useMemo(() => (profile ? liveSectionsOf(profile) : []), [profile]);
 
   return (
     <View className="flex-1 bg-page" style={{ paddingBottom: insets.bottom }}>
@@ -77,10 +96,10 @@ export function LiveProfile({ card, query }: { card: StartupCard; query: Profile
             </ProfileIntro>
           }
           sections={sections}
-          onAsk={isInvestor ? (section, quote) => message({ section, quote }) : undefined}
+          onAsk={isInvestor ? message : undefined}
           ending={
             <QueryState query={query} skeleton={<SectionsSkeleton />}>
-              {({ approvedAt }) => <ApprovalDate approvedAt={approvedAt} />}
+              {() => null}
             </QueryState>
           }
         />

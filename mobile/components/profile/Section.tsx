@@ -11,6 +11,7 @@ export interface ProfileSection {
   body: ReactNode;
   /** What "Ask about this" quotes. A section without it cannot be asked about. */
   quote?: string;
+  footnote?: ReactNode;
 }
 
 const prose = (title: string, text: string): ProfileSection => ({
@@ -48,7 +49,13 @@ export function sectionsOf(content: ProfileContent, asOf: Date): ProfileSection[
 
 export type AskAbout = (section: string, quote: string) => void;
 
-export function Section({ title, body, quote, onAsk }: ProfileSection & { onAsk?: AskAbout }) {
+export function Section({
+  title,
+  body,
+  quote,
+  footnote,
+  onAsk,
+}: ProfileSection & { onAsk?: AskAbout }) {
   return (
     <View className="px-4 pb-2 pt-2">
       <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
@@ -66,6 +73,7 @@ export function Section({ title, body, quote, onAsk }: ProfileSection & { onAsk?
         ) : null}
       </View>
       {body}
+      {footnote}
     </View>
   );
 }
