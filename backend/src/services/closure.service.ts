@@ -8,6 +8,12 @@ import { endSessionsOf } from './session.service';
 
 /** Takes the person out of everything that others see. Triggers correct the counters. */
 async function withdrawFromView({ db }: Context, userId: string): Promise<void> {
+  // Counters are locked in no fixed order, so two closures at once would deadlock. So would staff
+  // who remove one of these comments, unless the comments are locked before any counter is.
+  await db.execute(sql`select pg_advisory_xact_lock(hashtext('founder-video closure'))`);
+  await db.execute(
+    sql`select from ${table.comments} where ${eq(table.comments.authorId, userId)} for no key update`,
+  );
   for (const owned of [table.follows, table.fundInterests, table.likes]) {
     await db.delete(owned).where(eq(owned.userId, userId));
   }
