@@ -30,14 +30,17 @@ export const InterestRow = memo(function InterestRow({ row, list, onEdit }: Inte
   const listedAt = dateIn(list, stance);
   const date = listedAt && shortDate(listedAt);
   const news = newUpdatesLabel(stance);
+  const tagline = startup.available ? startup.tagline : 'Its profile was taken down';
+  // In the order shown, so that voice control finds a row by what it reads.
   const spoken = [
     startup.name,
+    tagline,
     !startup.available && UNAVAILABLE,
-    stars && starsLabel(stars),
     levelLabel(stance),
     date,
     news,
-    note && `Note: ${note}`,
+    note,
+    stars && starsLabel(stars),
   ];
 
   return (
@@ -70,7 +73,7 @@ export const InterestRow = memo(function InterestRow({ row, list, onEdit }: Inte
               {stars !== null && <Stars stars={stars} />}
             </View>
             <Text variant="detail" tone="muted" numberOfLines={1} className="text-[13px] leading-5">
-              {startup.available ? startup.tagline : 'Its profile was taken down'}
+              {tagline}
             </Text>
           </View>
           <View className="min-h-7 flex-row flex-wrap items-center gap-x-2 gap-y-1 pr-9">

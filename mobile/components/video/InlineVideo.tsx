@@ -67,19 +67,24 @@ export function InlineVideo({
           onEnd={() => useInUse.setState(null, true)}
         />
       ) : (
-        <Tap
-          aria-label={`Play ${label}`}
-          onPress={() => useInUse.setState(claim, true)}
-          className="absolute inset-0 items-center justify-center"
-        >
-          <Poster video={video} banner />
-          <PlayDisc />
-          <View className="absolute bottom-3 right-3 rounded-full bg-black/70 px-2 py-0.5">
+        <>
+          <Tap
+            aria-label={`Play ${label}`}
+            onPress={() => useInUse.setState(claim, true)}
+            className="absolute inset-0 items-center justify-center"
+          >
+            <Poster video={video} banner />
+            <PlayDisc />
+          </Tap>
+          <View
+            pointerEvents="none"
+            className="absolute bottom-3 right-3 rounded-full bg-black/70 px-2 py-0.5"
+          >
             <Text variant="detail" tone="white" weight="semibold">
               {playTime(Math.max(1, Math.round(video.durationSec)))}
             </Text>
           </View>
-        </Tap>
+        </>
       )}
     </ThemeScope>
   );
