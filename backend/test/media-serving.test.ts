@@ -1,8 +1,10 @@
+import { pacedAddress } from '@founder-video/contract';
 import { beforeAll, expect, test } from 'bun:test';
 import { eq } from 'drizzle-orm';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { media, startups, updates } from '../src/db/schema';
 import { claimUploads } from '../src/services/upload-claim.service';
+import { BURST_BYTES, PACED_BYTES_PER_SEC } from '../src/utils/pace';
 import { mediaItemView, pitchView, signedPitchView } from '../src/views/media.view';
 import { insertMedia } from './stand-in/factories';
 import { scratchFolder } from './support/media-files';
@@ -38,6 +40,19 @@ test('a live pitch needs no header, and may be kept by the phone but not by a sh
   });
   expect(Buffer.from(await response.bytes()).equals(VIDEO)).toBe(true);
   expect((await get(address, { 'if-none-match': response.headers.get('etag') })).status).toBe(304);
+});
+
+test('a paced video arrives whole, and never sooner than its pace allows', async () => {
+  const { pitch, address } = await startupWithPitch();
+  const long = randomBytes(BURST_BYTES + PACED_BYTES_PER_SEC);
+  await Bun.write(scratch('long'), long);
+  await server.ctx.mediaStore.put(`${pitch.id}/720.mp4`, scratch('long'));
+
+  const startedAt = performance.now();
+  const response = await get(pacedAddress(address), { range: 'bytes=100-' });
+  expect(Buffer.from(await response.bytes()).equals(long.subarray(100))).toBe(true);
+  // A slow machine can only lengthen this.
+  expect(performance.now() - startedAt).toBeGreaterThan(300);
 });
 
 test('ranges are answered', async () => {

@@ -8,6 +8,12 @@ export type MediaType = (typeof MEDIA_TYPES)[number];
 
 export const UPLOAD_STATES = ['uploading', 'processing', 'ready', 'failed'] as const;
 
+/** With this in its query, a video is sent only a little faster than it plays. */
+export const PACED = 'paced';
+
+export const pacedAddress = (address: string): string =>
+  `${address}${address.includes('?') ? '&' : '?'}${PACED}=true`;
+
 /** Addresses are relative to the server. */
 export const mediaItemSchema = z.object({
   id: idSchema,

@@ -1,10 +1,11 @@
-import { idSchema } from '@founder-video/contract';
+import { idSchema, PACED } from '@founder-video/contract';
 import type { Request, RequestHandler } from 'express';
 import { extname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { ByteRange } from '../adapters/media-store';
 import type { Context } from '../context';
 import { findMediaFile } from '../services/media.service';
+import { pace } from '../utils/pace';
 import { found } from '../utils/refusal';
 
 // `private` keeps shared caches from serving a file after its content has been removed.
@@ -46,7 +47,9 @@ export const serveFile =
     if (range) res.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${size}`);
     if (req.method === 'HEAD') return void res.end();
 
-    await pipeline(ctx.mediaStore.read(key, range), res).catch((error: NodeJS.ErrnoException) => {
+    const bytes = ctx.mediaStore.read(key, range);
+    const sending = PACED in req.query ? pipeline(bytes, pace, res) : pipeline(bytes, res);
+    await sending.catch((error: NodeJS.ErrnoException) => {
       // Every swipe hangs up on a video.
       if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
     });

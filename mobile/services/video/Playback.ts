@@ -1,3 +1,4 @@
+import { pacedAddress } from '@founder-video/contract';
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 import { createStore } from 'zustand';
 import { absoluteUrl } from '@/services/serverAddress';
@@ -84,7 +85,8 @@ export class Playback {
     const load = ++this.loads;
     const { player } = this;
     if (player) {
-      const address = video.urls[quality];
+      // The low quality is small, and arrives at full speed so that the link can be measured.
+      const address = quality === 'high' ? pacedAddress(video.urls.high) : video.urls.low;
       this.meter = new LinkMeter(address, quality, position);
       const isLatest = () => load === this.loads && player === this.player;
       player.replaceAsync({ uri: absoluteUrl(address), useCaching: true }).then(
