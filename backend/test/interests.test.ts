@@ -177,6 +177,7 @@ describe('search', () => {
     investor = await server.investor();
     await investor.call('follow', at(await server.startup({ name: 'Hütling' })));
     await investor.call('rate', at(await server.startup({ name: 'Pollen Post' }), { stars: 3 }));
+    await investor.call('follow', at(await server.startup({ name: 'O’Hare & Co' })));
     const noted = await server.startup({ name: 'Kilnly' });
     await investor.call(
       'saveNote',
@@ -190,6 +191,7 @@ describe('search', () => {
     ['hu\u0308tling', ['Hütling']],
     ['  post   pollen ', ['Pollen Post']],
     ['pollenpost', ['Pollen Post']],
+    ["o'hare & co.", ['O’Hare & Co']],
     ['ines lodz', ['Kilnly']],
     ['kiln margin', ['Kilnly']],
     ['she’s', ['Kilnly']],

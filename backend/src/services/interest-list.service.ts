@@ -75,11 +75,16 @@ const ORDERS: Record<InterestSort, Order> = {
     when 'withdrawn' then 1 else 0 end`),
 };
 
+const words = sql`string_to_array(fold_text(${placeholder('words')}), ' ')`;
+// `searchName` has no punctuation, so each word is also looked for without its own.
+const bareWords = sql`string_to_array(
+  regexp_replace(fold_text(${placeholder('words')}), '[[:punct:]]', '', 'g'), ' ', '')`;
+
 /** Every word of the search is somewhere in the name or the note. */
 const matchesSearch = sql`not exists (
-  select from unnest((select string_to_array(fold_text(${placeholder('words')}), ' '))) as word
-  where strpos(${startups.searchName}, word) = 0
-    and strpos(fold_text(${startups.name} || ' ' || coalesce(${notes.text}, '')), word) = 0)`;
+  select from unnest((select ${words}), (select ${bareWords})) as sought (word, bare)
+  where (strpos(${startups.searchName}, bare) > 0 or strpos(${startups.name}, word) > 0
+    or strpos(${notes.searchText}, word) > 0) is not true)`;
 
 /** A page's ids and sort keys. PostgreSQL drops the left joins that an order has no use for. */
 function pageOfKeys(list: InterestList, { direction, lead }: Order, isSearch: boolean): SQL {

@@ -144,6 +144,7 @@ CREATE TABLE "notes" (
 	"startup_id" uuid NOT NULL,
 	"text" text NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (fold_text(text)) STORED,
 	CONSTRAINT "notes_user_id_startup_id_pk" PRIMARY KEY("user_id","startup_id")
 );
 --> statement-breakpoint

@@ -59,7 +59,13 @@ export const fundInterests = pgTable(
 
 export const notes = pgTable(
   'notes',
-  { ...personAndStartup(), text: text().notNull(), updatedAt: instantNow() },
+  {
+    ...personAndStartup(),
+    text: text().notNull(),
+    updatedAt: instantNow(),
+    /** Folded once here, rather than for each of a person's notes on every search. */
+    searchText: text().generatedAlwaysAs(sql`fold_text(text)`),
+  },
   (t) => [primaryKey({ columns: [t.userId, t.startupId] })],
 );
 
