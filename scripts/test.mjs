@@ -25,6 +25,7 @@ const steps = {
       postgres.stop,
     );
   },
+  production: () => serverTests(['./test/production']),
   app: async () => {
     await requirePrograms('ffmpeg');
     await run('jest', [], { cwd: 'mobile' });

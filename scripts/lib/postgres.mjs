@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { chownSync, mkdtempSync, realpathSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -70,12 +70,21 @@ export async function startPostgres({ durable = false } = {}) {
   }
 
   function stop() {
-    process.off('exit', stop);
+    watchdog.kill();
     if (isRunning) crash();
     rmSync(folder, { recursive: true, force: true });
   }
 
-  process.on('exit', stop);
+  // Its input closes when this process ends, even by a kill, and it then clears up instead.
+  const clearUp = 'read -r _; "$@" stop -D "$0/data" -m immediate; rm -rf "$0"';
+  const watchdog = spawn('sh', ['-c', clearUp, folder, ...asOwner, path.join(programs, 'pg_ctl')], {
+    cwd: tmpdir(),
+    detached: true,
+    stdio: ['pipe', 'ignore', 'ignore'],
+  });
+  watchdog.unref();
+  watchdog.stdin.unref?.();
+
   resume();
   const url = `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
   return { url, programs, crash, resume, stop };

@@ -4,6 +4,8 @@ import { connect } from '../db/connect';
 import type { RunningServer } from '../server';
 import { createLogger } from '../utils/log';
 
+const STOP_DEADLINE_MS = 35_000;
+
 export interface Process {
   ctx: Context;
   close(): Promise<void>;
@@ -27,9 +29,16 @@ export function stopOnSignal({ ctx, close }: Process, server?: RunningServer): v
   let stopping: Promise<void> | undefined;
   const stop = async (): Promise<void> => {
     ctx.log.info('stopping');
-    await server?.stop();
-    await close();
-    process.exit(0);
+    // With the database out of reach, closing may fail or never end.
+    setTimeout(() => process.exit(1), STOP_DEADLINE_MS);
+    try {
+      await server?.stop();
+      await close();
+      process.exit(0);
+    } catch (err) {
+      ctx.log.error({ err }, 'stopped uncleanly');
+      process.exit(1);
+    }
   };
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
   // Bun's own report would print the error's message, which may quote personal data.

@@ -1,6 +1,7 @@
 import type { ErrorBody } from '@founder-video/contract';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import { ZodError, type core } from 'zod';
+import { isOutage } from '../db/database';
 import type { Logger } from '../utils/log';
 import { Refusal, type RefusalKind } from '../utils/refusal';
 
@@ -43,6 +44,8 @@ function asRefusal(error: unknown): Refusal | undefined {
   if (code === 'ENOSPC' || cause?.code === '53100') {
     return new Refusal('unavailable', 'The server has run out of storage. Try again later.');
   }
+  if (isOutage(error))
+    return new Refusal('unavailable', 'The server is unavailable. Try again shortly.');
 }
 
 export const unknownRoute: RequestHandler = () => {

@@ -3,6 +3,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import type { Connection } from '../db/database';
 import type { Logger } from '../utils/log';
+import { listeningPool } from './listening-pool';
 
 /** The server puts each socket in its rooms; a client chooses only the update that it watches. */
 export const rooms = {
@@ -25,8 +26,18 @@ export class Realtime {
     });
     if (connection.engine === 'postgres') {
       const errorHandler = (err: Error): void => log.warn({ err }, 'socket adapter failed');
-      this.io.adapter(createAdapter(connection.pool, { errorHandler }));
+      this.io.adapter(
+        createAdapter(
+          listeningPool(connection.pool, () => this.sendToCatchUp()),
+          { errorHandler },
+        ),
+      );
     }
+  }
+
+  /** Cuts this process's sockets, whose apps then reconnect and fetch what they missed. */
+  private sendToCatchUp(): void {
+    for (const { conn } of this.io.of('/').sockets.values()) conn.close();
   }
 
   emit<Name extends ServerEventName>(
