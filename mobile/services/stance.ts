@@ -6,7 +6,7 @@ import { usePendingChanges, type PendingChange } from '@/store/stanceChanges';
 import { applyChange, withNote, type StanceChange } from '@/utils/stance';
 import { api } from './api';
 import { isTemporary, messageOf } from './apiError';
-import { enqueue, onDelivered } from './outbox';
+import { enqueue, onDelivered, onRefused } from './outbox';
 import { refreshRoute } from './routeCache';
 import { markListsStale, recordStance, reviseCachedStance } from './stanceCache';
 
@@ -101,3 +101,8 @@ onDelivered('saveNote', (_answer, { input, createdAt }) => {
   // It may have been fetched while the note was still waiting, and so lack the startup.
   void refreshRoute('listNoted');
 });
+
+// Its sheet, which offers Retry, may have been closed long ago.
+onRefused('saveNote', (error) =>
+  toast(`A note was not sent, and is kept on this phone. ${error.message}`),
+);

@@ -5,6 +5,7 @@ import {
   type InterestList,
   type InterestSort,
   type Page,
+  type Stance,
 } from '@founder-video/contract';
 import { and, eq, gt, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
@@ -40,8 +41,17 @@ const LISTS: Record<InterestList, SQL> = {
     from (${sql.join(Object.values(SINGLE_LISTS), sql` union all `)}) as marks group by held_id`,
 };
 
-const isOwn = (table: OwnTable) =>
-  and(eq(table.userId, viewerId), eq(table.startupId, sql`held_id`));
+/**
+ * One primary-key look-up for each row. A plain join is planned for the average person, who holds
+ * a handful of startups, and takes quadratic time for one who holds thousands.
+ */
+const ownRow = (table: OwnTable) => sql`from ${table}
+  where ${and(eq(table.userId, viewerId), eq(table.startupId, sql`held_id`))} limit 1`;
+
+const own = (value: SQLWrapper, table: OwnTable) => sql`(select ${value} ${ownRow(table)})`;
+
+/** Offers a mark's columns under its table's name. */
+const joinedMark = (table: OwnTable) => sql`lateral (select * ${ownRow(table)}) as ${table}`;
 
 const [heldAt, heldId] = [sql`held_at`, sql`held_id`];
 const cursorPart = (index: number, type: string) =>
@@ -58,6 +68,10 @@ const highestFirst = (value: SQL): Order => ({
   lead: { value, type: 'int', schema: z.int().min(0).max(MOST_STARS), start: MOST_STARS },
 });
 
+/** A withdrawn interest comes after every active one. */
+const strength = sql`case ${fundInterests.state} when 'withdrawn' then 1
+  else 1 + array_position(enum_range(null::fund_level), ${fundInterests.level}) end`;
+
 const ORDERS: Record<InterestSort, Order> = {
   date: { direction: 'desc' },
   name: {
@@ -69,10 +83,8 @@ const ORDERS: Record<InterestSort, Order> = {
       start: '',
     },
   },
-  stars: highestFirst(sql`coalesce(${ratings.stars}, 0)::int`),
-  level: highestFirst(sql`case ${fundInterests.state}
-    when 'active' then 1 + array_position(enum_range(null::fund_level), ${fundInterests.level})
-    when 'withdrawn' then 1 else 0 end`),
+  stars: highestFirst(sql`coalesce(${own(ratings.stars, ratings)}, 0)::int`),
+  level: highestFirst(sql`coalesce(${own(strength, fundInterests)}, 0)`),
 };
 
 const words = sql`string_to_array(fold_text(${placeholder('words')}), ' ')`;
@@ -86,23 +98,30 @@ const matchesSearch = sql`not exists (
   where (strpos(${startups.searchName}, bare) > 0 or strpos(${startups.name}, word) > 0
     or strpos(${notes.searchText}, word) > 0) is not true)`;
 
-/** A page's ids and sort keys. PostgreSQL drops the left joins that an order has no use for. */
-function pageOfKeys(list: InterestList, { direction, lead }: Order, isSearch: boolean): SQL {
-  const key = [...(lead ? [lead.value] : []), heldAt, heldId];
+const commas = (parts: SQLWrapper[]) => sql.join(parts, sql`, `);
+const keyOf = ({ lead }: Order) => [...(lead ? [sql`lead`] : []), heldAt, heldId];
+const orderOf = (order: Order) =>
+  commas(keyOf(order).map((part) => sql`${part} ${sql.raw(order.direction)}`));
+
+/**
+ * A page's ids and sort keys. `offset 0` has the lead worked out once a row. The limit is hidden
+ * from the planner, which then walks the date index rather than sort what it takes for a few rows.
+ */
+function pageOfKeys(list: InterestList, order: Order, isSearch: boolean): SQL {
+  const { direction, lead } = order;
   const types = [...(lead ? [lead.type] : []), 'timestamptz', 'uuid'];
-  const cursor = types.map((type, index) => cursorPart(index, type));
-  const commas = (parts: SQLWrapper[]) => sql.join(parts, sql`, `);
-  const isLater = sql`(${commas(key)}) ${sql.raw(direction === 'asc' ? '>' : '<')} (${commas(cursor)})`;
-  return sql`select held_id, held_at, ${lead?.value ?? sql`0`} as lead
-    from (${LISTS[list]}) as held
+  const cursor = commas(types.map((type, index) => cursorPart(index, type)));
+  const isLater = sql`(${commas(keyOf(order))}) ${direction === 'asc' ? sql`>` : sql`<`} (${cursor})`;
+  return sql`select ${commas(keyOf(order))} from (${LISTS[list]}) as held
     left join ${startups} on ${eq(startups.id, heldId)}
-    left join ${ratings} on ${isOwn(ratings)}
-    left join ${fundInterests} on ${isOwn(fundInterests)}
-    left join ${notes} on ${isOwn(notes)}
+    ${lead && sql`cross join lateral (select ${lead.value} as lead offset 0) as ranked`}
+    ${isSearch ? sql`left join ${joinedMark(notes)} on true` : undefined}
     where ${and(isLater, isSearch ? matchesSearch : undefined)}
-    order by ${commas(key.map((part) => sql`${part} ${sql.raw(direction)}`))}
-    limit ${literal(PAGE_SIZE + 1)}`;
+    order by ${orderOf(order)} limit (select ${literal(PAGE_SIZE + 1)})`;
 }
+
+const valueOf = <Value>(column: SQLWrapper) => sql<Value | null>`${column}`;
+const dateOf = (column: SQLWrapper): SQL<Date | null> => sql`${column}`.mapWith(follows.createdAt);
 
 const newUpdates = sql<number>`(select count(*)::int from (select from ${updates}
   where ${and(
@@ -122,31 +141,27 @@ const prepareList = (list: InterestList, order: Order, isSearch: boolean) =>
         tagline: startups.tagline,
         available: sql<boolean>`${startupIsLive}`,
         pitch: cardColumns(viewerId).pitch,
-        stars: ratings.stars,
-        level: fundInterests.level,
-        state: fundInterests.state,
-        note: notes.text,
-        followedAt: follows.createdAt,
-        ratedAt: ratings.updatedAt,
-        signalledAt: fundInterests.updatedAt,
-        notedAt: notes.updatedAt,
-        updatesSeenAt: follows.updatesSeenAt,
+        stars: valueOf<number>(ratings.stars),
+        level: valueOf<Stance['level']>(fundInterests.level),
+        state: valueOf<Stance['state']>(fundInterests.state),
+        note: valueOf<string>(notes.text),
+        followedAt: dateOf(follows.createdAt),
+        ratedAt: dateOf(ratings.updatedAt),
+        signalledAt: dateOf(fundInterests.updatedAt),
+        notedAt: dateOf(notes.updatedAt),
+        updatesSeenAt: dateOf(follows.updatesSeenAt),
         newUpdates,
-        lead: sql<unknown>`lead`,
-        heldAt: sql`held_at`.mapWith(follows.createdAt),
+        lead: order.lead ? sql`lead` : sql`null`,
+        heldAt: dateOf(heldAt),
       })
       .from(startups)
       .innerJoin(sql`(${pageOfKeys(list, order, isSearch)}) as page`, eq(startups.id, heldId))
       .leftJoin(media, eq(media.id, startups.pitchMediaId))
-      .leftJoin(follows, isOwn(follows))
-      .leftJoin(ratings, isOwn(ratings))
-      .leftJoin(fundInterests, isOwn(fundInterests))
-      .leftJoin(notes, isOwn(notes))
-      .orderBy(
-        ...[...(order.lead ? [sql`lead`] : []), heldAt, heldId].map(
-          (part) => sql`${part} ${sql.raw(order.direction)}`,
-        ),
-      ),
+      .leftJoin(joinedMark(follows), sql`true`)
+      .leftJoin(joinedMark(ratings), sql`true`)
+      .leftJoin(joinedMark(fundInterests), sql`true`)
+      .leftJoin(joinedMark(notes), sql`true`)
+      .orderBy(orderOf(order)),
   );
 
 const statements: Record<string, ReturnType<typeof prepareList>> = {};
