@@ -94,10 +94,30 @@ function Controls({ stance, change }: StanceControl) {
 /** Nothing can be added to a startup that is unavailable, so there is no Undo: it asks first. */
 function Removals({ stance, change }: StanceControl) {
   const removals = [
-    { kind: 'unfollow', label: 'Unfollow', applies: stance.following },
-    { kind: 'clearRating', label: 'Clear rating', applies: stance.stars !== null },
-    { kind: 'withdraw', label: 'Withdraw', applies: stance.state === 'active' },
-    { kind: 'forgetInterest', label: 'Remove from list', applies: stance.state === 'withdrawn' },
+    {
+      kind: 'unfollow',
+      label: 'Unfollow',
+      icon: 'remove-circle-outline',
+      applies: stance.following,
+    },
+    {
+      kind: 'clearRating',
+      label: 'Clear rating',
+      icon: 'star-outline',
+      applies: stance.stars !== null,
+    },
+    {
+      kind: 'withdraw',
+      label: 'Withdraw',
+      icon: 'hand-left-outline',
+      applies: stance.state === 'active',
+    },
+    {
+      kind: 'forgetInterest',
+      label: 'Remove from list',
+      icon: 'trash-outline',
+      applies: stance.state === 'withdrawn',
+    },
   ] as const;
 
   async function remove({ kind, label }: (typeof removals)[number]) {
@@ -117,6 +137,7 @@ function Removals({ stance, change }: StanceControl) {
         .map((removal) => (
           <Row
             key={removal.kind}
+            icon={removal.icon}
             label={removal.label}
             danger
             trailing={null}

@@ -89,13 +89,13 @@ export const InterestRow = memo(function InterestRow({ row, list, onEdit }: Inte
             )}
           </View>
           {note !== '' && (
-            <View className="flex-row gap-1.5 pr-9">
+            <View className="flex-row gap-1.5 pr-10">
               <Icon name="create-outline" size={15} tone="muted" />
               <Text
                 variant="detail"
                 tone="secondary"
                 numberOfLines={2}
-                className="flex-1 text-[13px] leading-[18px]"
+                className="min-w-0 flex-1 text-[13px] leading-[18px]"
               >
                 {note}
               </Text>

@@ -19,17 +19,22 @@ interface ProfileIntroProps {
 export function ProfileIntro({ heading, action, children }: PropsWithChildren<ProfileIntroProps>) {
   return (
     <View className="gap-3 px-4 pb-2 pt-4">
-      {heading.featured && <FeaturedMark />}
-      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <View className="min-w-[48%] flex-1">
-          <Text variant="title">{heading.name}</Text>
-          <Text variant="detail" tone="muted">
-            {startupFacts(heading)}
+      {heading.featured && <FeaturedMark className="-mb-2" />}
+      <View>
+        {/* A long name takes the whole line, and the action moves below it. */}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
+          <Text variant="title" className="max-w-full">
+            {heading.name}
           </Text>
+          {action}
         </View>
-        {action}
+        <Text tone="secondary" className="mt-1.5">
+          {heading.tagline}
+        </Text>
+        <Text variant="detail" tone="muted" className="mt-1">
+          {startupFacts(heading)}
+        </Text>
       </View>
-      <Text tone="secondary">{heading.tagline}</Text>
       <Notice className="gap-2 pr-1">{WORDING.disclaimer}</Notice>
       {children}
     </View>

@@ -19,7 +19,7 @@ export function Poster({ video, deferred = false, banner = false }: PosterProps)
       placeholder={video.placeholder}
       placeholderContentFit="cover"
       contentFit="cover"
-      contentPosition={banner ? { top: '35%', left: '50%' } : 'center'}
+      contentPosition={banner ? { top: '39%', left: '50%' } : 'center'}
       recyclingKey={video.posterUrl}
       accessibilityLabel=""
       accessible={false}
