@@ -23,8 +23,8 @@ interface PitchFeed {
   pager: SwipePager;
   page: number;
   videos: Video[];
-  /** False while the very first video needs the whole link. */
-  mayLoadPosters: boolean;
+  /** False while the very first video needs the link and the processor to itself. */
+  isUnderWay: boolean;
 }
 
 /** Ties the pager, the players and the list together. One more page follows the last card. */
@@ -33,11 +33,18 @@ export function usePitchFeed(feed: DiscoverFeed, height: number, onArrive: () =>
   const videos = useMemo(() => cards.map(videoOfPitch), [cards]);
   const [pool] = useState(() => new PlayerPool());
   const [page, setPage] = useState(0);
+  const [isUnderWay, setIsUnderWay] = useState(false);
 
   const pager = useSwipePager({
     count: cards.length + 1,
     height,
-    onHeading: useCallback((target) => pool.headTo(target), [pool]),
+    onHeading: useCallback(
+      (target) => {
+        pool.headTo(target);
+        setIsUnderWay(true);
+      },
+      [pool],
+    ),
     onLand: useCallback(
       (target) => {
         pool.landOn(target);
@@ -68,20 +75,19 @@ export function usePitchFeed(feed: DiscoverFeed, height: number, onArrive: () =>
     if (isNearEnd && hasNextPage && !isFetching && !isFetchNextPageError) void fetchNextPage();
   }, [fetchNextPage, hasNextPage, isFetching, isFetchNextPageError, isNearEnd]);
 
-  const [mayLoadPosters, setMayLoadPosters] = useState(false);
-  const isUnderWay = useStore(
+  const hasSettled = useStore(
     pool.playbackAt(0).store,
-    (first) => mayLoadPosters || first.stalled || canShareLink(first, videos[0]),
+    (first) => isUnderWay || first.stalled || canShareLink(first, videos[0]),
   );
-  if (!mayLoadPosters && (isUnderWay || page > 0)) setMayLoadPosters(true);
+  if (!isUnderWay && (hasSettled || page > 0)) setIsUnderWay(true);
 
   // The next card draws its own poster; this is for the one that a quick swipe reveals after it.
   const posterAhead = videos[page + 2]?.posterUrl;
   useEffect(() => {
-    if (mayLoadPosters && posterAhead) void Image.prefetch(absoluteUrl(posterAhead));
-  }, [mayLoadPosters, posterAhead]);
+    if (isUnderWay && posterAhead) void Image.prefetch(absoluteUrl(posterAhead));
+  }, [isUnderWay, posterAhead]);
 
   useMarkSeen(cards[page], pool.playbackAt(page));
 
-  return { pool, pager, page, videos, mayLoadPosters };
+  return { pool, pager, page, videos, isUnderWay };
 }

@@ -42,6 +42,7 @@ export function useSwipePager({
   const page = useSharedValue(0);
   const heading = useSharedValue(0);
   const grabbedAt = useSharedValue(0);
+  const direction = useSharedValue(0);
 
   const slideTo = useCallback(
     (target: number) => {
@@ -55,7 +56,10 @@ export function useSwipePager({
   const gesture = useMemo(() => {
     const dragOf = (event: { translationY: number; velocityY: number }) => {
       'worklet';
-      return { distance: -event.translationY / height, velocity: -event.velocityY / height };
+      const distance = -event.translationY / height;
+      // A finger that takes a drag back overshoots a little, which is no flick the other way.
+      const isTakenBack = distance * direction.get() < 0;
+      return { distance, velocity: isTakenBack ? 0 : -event.velocityY / height };
     };
     return Gesture.Pan()
       .withTestId('pager')
@@ -64,6 +68,7 @@ export function useSwipePager({
         cancelAnimation(offset);
         grabbedAt.set(offset.get());
         heading.set(page.get());
+        direction.set(0);
       })
       .onUpdate((event) => {
         const drag = dragOf(event);
@@ -71,6 +76,7 @@ export function useSwipePager({
         const target = headingPage(page.get(), count, drag, heading.get());
         if (target === heading.get()) return;
         heading.set(target);
+        if (target !== page.get()) direction.set(target - page.get());
         scheduleOnRN(onHeading, target);
       })
       .onEnd((event, wasReleased) => {
@@ -78,7 +84,7 @@ export function useSwipePager({
         scheduleOnRN(onLand, target);
         slideTo(target);
       });
-  }, [count, grabbedAt, heading, height, offset, onHeading, onLand, page, slideTo]);
+  }, [count, direction, grabbedAt, heading, height, offset, onHeading, onLand, page, slideTo]);
 
   const turn = (step: number) => {
     const target = clampPage(page.get() + step, count);

@@ -6,7 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SEEK_STEP_SEC } from '@/components/video/SeekBar';
 import type { DiscoverFeed } from '@/hooks/discover';
-import { useDesktopInput } from '@/hooks/useDesktopInput';
+import { useBrowserInput } from '@/hooks/useBrowserInput';
 import { usePitchFeed } from '@/hooks/usePitchFeed';
 import { useIsScreenVisible } from '@/hooks/usePlayback';
 import { useOverlay } from '@/store/overlay';
@@ -21,6 +21,8 @@ import { SlidingPage } from './SlidingPage';
 import { StanceSheets, type StanceQuestion } from './StanceSheets';
 
 const HELD_RATE = 2;
+/** A browser still scrolls a box whose overflow is merely hidden, to reach a focused button. */
+const CLIPPED = 'flex-1 overflow-hidden web:overflow-clip';
 
 interface PitchFeedProps {
   feed: DiscoverFeed;
@@ -44,7 +46,7 @@ export function PitchFeed({ feed, frame, sideRoom, filters, onClearFilters }: Pi
   const reducesMotion = useReducedMotion();
   const [paused, setPaused] = useState(reducesMotion);
   const togglePause = () => setPaused(!paused);
-  const { pool, pager, page, videos, mayLoadPosters } = usePitchFeed(
+  const { pool, pager, page, videos, isUnderWay } = usePitchFeed(
     feed,
     height,
     useCallback(() => setPaused((wasPaused) => wasPaused && reducesMotion), [reducesMotion]),
@@ -60,7 +62,7 @@ export function PitchFeed({ feed, frame, sideRoom, filters, onClearFilters }: Pi
   }, [hasSheetOpen, isHeld, muted, paused, pool, visible]);
 
   const playback = pool.playbackAt(page);
-  useDesktopInput(visible && !hasSheetOpen, {
+  useBrowserInput(visible && !hasSheetOpen, {
     turn: pager.turn,
     seekBy: (steps) => playback.seek(playback.state.position + steps * SEEK_STEP_SEC),
     togglePause,
@@ -77,7 +79,7 @@ export function PitchFeed({ feed, frame, sideRoom, filters, onClearFilters }: Pi
   return (
     <>
       <GestureDetector gesture={pager.gesture}>
-        <View collapsable={false} className="flex-1 overflow-hidden">
+        <View collapsable={false} className={CLIPPED}>
           {nearPages.map((near) => {
             const [card, video] = [cards[near], videos[near]];
             return (
@@ -88,7 +90,7 @@ export function PitchFeed({ feed, frame, sideRoom, filters, onClearFilters }: Pi
                 offset={pager.offset}
                 height={height}
               >
-                {card && video && (
+                {card && video && (isUnderWay || near === page) && (
                   <PitchCard
                     card={card}
                     video={video}
@@ -96,7 +98,7 @@ export function PitchFeed({ feed, frame, sideRoom, filters, onClearFilters }: Pi
                     frame={cardFrame}
                     // Another screen may need a player of its own.
                     hasPlayer={visible || near === page}
-                    deferPoster={!mayLoadPosters}
+                    deferPoster={!isUnderWay}
                     onHold={setIsHeld}
                     onAsk={setQuestion}
                   />

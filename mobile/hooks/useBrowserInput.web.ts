@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { FeedCommands } from './useDesktopInput';
+import type { FeedCommands } from './useBrowserInput';
 
 /** A trackpad keeps sending events as it coasts, so one turn needs a pause or a fresh push. */
 const WHEEL_PAUSE_MS = 160;
@@ -18,8 +18,8 @@ const KEYS: Record<string, (commands: FeedCommands) => void> = {
   m: ({ toggleSound }) => toggleSound(),
 };
 
-/** The mouse wheel and the keyboard, for a feed that fills the window. */
-export function useDesktopInput(enabled: boolean, commands: FeedCommands): void {
+/** The wheel, the keys and a browser's habits around drags, for a feed that fills the window. */
+export function useBrowserInput(enabled: boolean, commands: FeedCommands): void {
   const run = useEffectEvent((command: (commands: FeedCommands) => void) => command(commands));
 
   useEffect(() => {
@@ -53,12 +53,18 @@ export function useDesktopInput(enabled: boolean, commands: FeedCommands): void 
       if (wasDrag) event.stopPropagation();
     }
 
+    // Left to itself, the browser flings an unseen scroll and swallows the next second's tap.
+    function onTouchMove(event: TouchEvent) {
+      if (event.cancelable && event.touches.length === 1) event.preventDefault();
+    }
+
     const listening = new AbortController();
     const options = { signal: listening.signal, capture: true };
     window.addEventListener('wheel', onWheel, options);
     window.addEventListener('keydown', onKey, options);
     window.addEventListener('pointerdown', (event) => (pressedAtY = event.clientY), options);
     window.addEventListener('click', onClick, options);
+    window.addEventListener('touchmove', onTouchMove, { ...options, passive: false });
     return () => listening.abort();
   }, [enabled]);
 }

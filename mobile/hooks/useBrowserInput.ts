@@ -6,4 +6,4 @@ export interface FeedCommands {
 }
 
 /** Phones have no wheel or keys; see the web twin. */
-export function useDesktopInput(_enabled: boolean, _commands: FeedCommands): void {}
+export function useBrowserInput(_enabled: boolean, _commands: FeedCommands): void {}
