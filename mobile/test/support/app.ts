@@ -72,6 +72,15 @@ export async function enterPasscode() {
   await waitFor(() => expect(screen.queryByTestId('passcode-gate') === null).toBe(true));
 }
 
+/** Signs in from Welcome, and chooses the passcode. */
+export async function signInAs({ email, password }) {
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign in' }));
+  fireEvent.changeText(await screen.findByLabelText('Email'), email);
+  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await enterPasscode();
+}
+
 interface Launch {
   /** A person, or a role's demo account. Without it the app starts from what the phone has saved. */
   as?: Person | Role;

@@ -12,6 +12,7 @@ export default class Environment extends PhoneEnvironment {
   #connections = new Set();
   #timers = new Set();
   #isOnline = true;
+  #isOver = false;
 
   #relay = createServer(async (phoneSide) => {
     this.#track(phoneSide);
@@ -33,7 +34,8 @@ export default class Environment extends PhoneEnvironment {
     // An app's timers die with its process. Here they would outlive the test file.
     this.global.setTimeout = (...call) => {
       const timer = setTimeout(...call);
-      this.#timers.add(timer);
+      if (this.#isOver) clearTimeout(timer);
+      else this.#timers.add(timer);
       return timer;
     };
   }
@@ -61,10 +63,11 @@ export default class Environment extends PhoneEnvironment {
   }
 
   async teardown() {
+    this.#isOver = true;
+    this.#timers.forEach(clearTimeout);
     this.#setOnline(false);
     this.#relay.close();
     await (await this.#standIn)?.stop();
-    this.#timers.forEach(clearTimeout);
     await super.teardown();
   }
 }
