@@ -28,25 +28,17 @@ interface TabButtonProps {
 export function TabButton({ name, selected, badge = 0, onPress }: TabButtonProps) {
   const { label, icon } = TABS[name];
   const isNarrow = useWindowDimensions().width < 360;
+  const count = badge > 99 ? '99+' : badge;
   const tone = selected ? 'accent' : 'secondary';
   return (
     <Tap
       role="tab"
       aria-selected={selected}
-      aria-label={badge > 0 ? `${label}, ${badge} new` : label}
+      aria-label={badge > 0 ? `${label}, ${count} new` : label}
       onPress={onPress}
       className="flex-1 items-center justify-center gap-1"
     >
-      <View>
-        <Icon name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />
-        {badge > 0 && (
-          <View className="absolute -top-1.5 left-4 h-[18px] min-w-[18px] items-center justify-center rounded-full bg-accent px-1">
-            <Text variant="detail" weight="bold" tone="onAccent" allowFontScaling={false}>
-              {badge > 99 ? '99+' : badge}
-            </Text>
-          </View>
-        )}
-      </View>
+      <Icon name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />
       <Text
         variant="detail"
         weight="semibold"
@@ -58,6 +50,13 @@ export function TabButton({ name, selected, badge = 0, onPress }: TabButtonProps
       >
         {label}
       </Text>
+      {badge > 0 && (
+        <View className="absolute left-1/2 top-1.5 ml-1 h-[18px] min-w-[18px] items-center justify-center rounded-full bg-accent px-1">
+          <Text variant="detail" weight="bold" tone="onAccent" allowFontScaling={false}>
+            {count}
+          </Text>
+        </View>
+      )}
     </Tap>
   );
 }
