@@ -16,8 +16,16 @@ export interface ProcessedVideo {
 }
 
 /** Rates are in kbit/s. `ceiling` is the promise for the whole file, sound and index included. */
-const HIGH = { side: 720, crf: 24, video: 1250, ceiling: 2000, audio: 80, hertz: 44_100 };
-const LOW = { side: 360, crf: 25, video: 400, ceiling: 500, audio: 40, hertz: 24_000 };
+const HIGH = {
+  side: 720,
+  crf: 24,
+  video: 1250,
+  floor: 1000,
+  ceiling: 2000,
+  audio: 80,
+  hertz: 44_100,
+};
+const LOW = { side: 360, crf: 25, video: 400, floor: 160, ceiling: 500, audio: 40, hertz: 24_000 };
 type Quality = typeof HIGH;
 
 /** The opening may run this far ahead of the rate, which bounds the wait for the first frame. */
@@ -99,7 +107,7 @@ function encoding({ audioIndex, durationSec }: SourceVideo, quality: Quality): s
   const indexKbit = 12 + 8 * durationSec;
   const affordable = (quality.ceiling - quality.audio * 1.1) * durationSec - indexKbit;
   const withinCeiling = affordable / (durationSec + OPENING_BURST_SEC);
-  const rate = `${Math.floor(Math.max(quality.video / 4, Math.min(quality.video, withinCeiling)))}k`;
+  const rate = `${Math.floor(Math.max(quality.floor, Math.min(quality.video, withinCeiling)))}k`;
   const sound = [
     ...['-map', `0:${audioIndex}`, '-c:a', 'aac', '-b:a', `${quality.audio}k`],
     ...['-ar', String(quality.hertz), '-ac', quality === HIGH ? '2' : '1'],
