@@ -19,6 +19,8 @@ export function remoteServer(urlOf: () => string | Promise<string>) {
       method: method.toUpperCase(),
       headers: {
         'content-type': 'application/json',
+        // A kept connection goes stale unnoticed while jest is busy compiling.
+        connection: 'close',
         ...(token && { authorization: `Bearer ${token}` }),
       },
       body: JSON.stringify(body),

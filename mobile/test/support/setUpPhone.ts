@@ -32,6 +32,17 @@ jest.mock('expo-linking', () => ({
   openSettings: jest.fn(async () => {}),
 }));
 
+// Android's pickers look for their native dialogs as they are imported.
+for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${dialog}Picker`,
+    () => ({
+      open: () => new Promise(() => {}),
+      dismiss: async () => true,
+    }),
+  );
+}
+
 // Nothing is laid out under jest, so lists are told the size of a phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const screen = () => ({ x: 0, y: 0, width: 390, height: 844 });
