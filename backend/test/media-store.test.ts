@@ -2,8 +2,11 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { afterAll, beforeAll, describe, expect, setDefaultTimeout, test } from 'bun:test';
 import { createMediaStore } from '../src/adapters/media-store';
-import { scratchFolder } from './support/media-files';
+import { startStandIn } from './stand-in/stand-in';
+import { callerFor } from './support/caller';
+import { ffmpeg, scratchFolder } from './support/media-files';
 import { startSeaweedFs, weedProgram } from './support/seaweedfs';
+import { upload } from './support/uploads';
 
 setDefaultTimeout(120_000);
 const scratch = scratchFolder();
@@ -67,6 +70,28 @@ for (const kind of ['disk', 'S3']) {
     });
 
     if (kind === 'S3') {
+      test('a server on it takes an upload, processes it and serves ranges of it', async () => {
+        const { s3 } = seaweed;
+        const env = {
+          S3_ENDPOINT: s3.endpoint,
+          S3_BUCKET: s3.bucket,
+          S3_ACCESS_KEY_ID: s3.accessKeyId,
+          S3_SECRET_ACCESS_KEY: s3.secretAccessKey,
+        };
+        const server = await startStandIn({ env });
+        try {
+          const video = await ffmpeg('-f lavfi -i testsrc2=s=90x160:d=0.5', scratch('video.mp4'));
+          const { id, url } = await upload(callerFor(server.url), Bun.file(video));
+          const response = await fetch(server.url + url, { headers: { range: 'bytes=4-7' } });
+          expect([response.status, await response.text()]).toEqual([206, 'ftyp']);
+          await server.settleJobs();
+          expect(await store.size(`${id}/720.mp4`)).toBeGreaterThan(0);
+          expect(await store.size(`${id}/part-0`)).toBeUndefined();
+        } finally {
+          await server.stop();
+        }
+      });
+
       test('an outage is an error, not a missing file', async () => {
         await seaweed.stop();
         await expect(store.size(`${randomUUID()}/a`)).rejects.toThrow();

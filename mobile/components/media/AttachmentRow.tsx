@@ -28,7 +28,12 @@ function Thumbnail({ item }: { item: AttachmentItem }) {
     <View className="h-16 w-16 items-center justify-center overflow-hidden rounded-control bg-soft">
       <Icon name={item.type === 'video' ? 'videocam-outline' : 'image-outline'} tone="muted" />
       {uri && (
-        <Image source={{ uri }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );
