@@ -24,6 +24,11 @@ export function isTemporary(error: unknown): boolean {
   return error instanceof ApiError && error.isTemporary;
 }
 
+/** Whether the server says that the thing no longer exists, or is no longer this person's to see. */
+export function isGone(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 403 || error.status === 404);
+}
+
 export function messageOf(error: unknown): string {
   return error instanceof ApiError ? error.message : 'Something went wrong. Please try again.';
 }

@@ -1,6 +1,6 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { onSessionEnd } from '@/store/session';
-import { ApiError, isTemporary } from './apiError';
+import { isGone, isTemporary } from './apiError';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -8,15 +8,11 @@ declare module '@tanstack/react-query' {
   }
 }
 
-const GONE_STATUSES = [403, 404, 410];
-
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
     // What the server has since hidden must leave the screen and the saved cache too.
     onError: (error, query) => {
-      if (error instanceof ApiError && GONE_STATUSES.includes(error.status ?? 0)) {
-        query.setState({ data: undefined });
-      }
+      if (isGone(error)) query.setState({ data: undefined });
     },
   }),
   defaultOptions: {

@@ -3,11 +3,14 @@ import { io } from 'socket.io-client';
 import { createStore } from 'zustand';
 import { createListeners } from './listeners';
 import { noteServerAnswered, noteServerSilent, onChanceToReconnect } from './network';
+import { recheckSaved } from './recheckSaved';
 import { refreshQueries, refreshRoute } from './routeCache';
 import { serverUrl } from './serverAddress';
 
 const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 30_000;
+/** Long enough for the first screen, and its video, to have loaded. */
+const RECHECK_DELAY_MS = 5_000;
 
 const listeners = createListeners<ServerEvents>();
 
@@ -33,6 +36,7 @@ export function startSocket(token: string): () => void {
   });
   let rejections = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let recheckTimer: typeof retryTimer;
 
   function reconnectNow(): void {
     clearTimeout(retryTimer);
@@ -59,6 +63,8 @@ export function startSocket(token: string): () => void {
     sayWatched();
     // Events are not replayed, so whatever was read before this moment may have missed some.
     void refreshQueries({ predicate: (query) => query.meta?.live === true });
+    clearTimeout(recheckTimer);
+    recheckTimer = setTimeout(() => recheckSaved(() => !socket.connected), RECHECK_DELAY_MS);
   });
   socket.on('connect_error', () => {
     if (!socket.active) handleRejection();
@@ -71,6 +77,7 @@ export function startSocket(token: string): () => void {
 
   return () => {
     clearTimeout(retryTimer);
+    clearTimeout(recheckTimer);
     stopWatchingNetwork();
     stopWatchingUpdate();
     socket.disconnect();
