@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { renameSync, writeFileSync } from 'node:fs';
 import { enterPasscode, expect, expectAccessible, test } from './support';
 import { chooseFiles, makeMedia } from './support/media';
 
@@ -119,4 +119,18 @@ test('a file that cannot be used says why, and holds the update back until it is
   await expect(page.getByText('An update can have at most 10 photos and videos.')).toBeVisible();
   await expect(page.getByText('Ready', { exact: true })).toHaveCount(10);
   await expect(page.getByRole('button', { name: 'Library' })).toBeDisabled();
+});
+
+test('a photo that the browser gives no type for, as with HEIC, is judged by the server', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp({
+    as: await server.founderOf(await server.startup()),
+    url: '/compose',
+  });
+  const untyped = test.info().outputPath('IMG_0001');
+  renameSync(photo(), untyped);
+  await chooseFiles(page, 'Library', untyped);
+  await expect(row(page, 'Photo 1')).toContainText('Ready');
 });

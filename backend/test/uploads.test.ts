@@ -1,4 +1,4 @@
-import { LIMITS, UPLOAD_PART_BYTES } from '@founder-video/contract';
+import { LIMITS, runUpload, UPLOAD_PART_BYTES } from '@founder-video/contract';
 import { afterEach, beforeAll, describe, expect, mock, spyOn, test } from 'bun:test';
 import { eq } from 'drizzle-orm';
 import { readdirSync } from 'node:fs';
@@ -9,7 +9,7 @@ import { APPLICANT, claimUploads } from '../src/services/upload-claim.service';
 import { insertMedia } from './stand-in/factories';
 import { ffmpeg, scratchFolder } from './support/media-files';
 import { useServer } from './support/server';
-import { partForm, smallPhoto, upload } from './support/uploads';
+import { partForm, smallPhoto, transportFor, upload } from './support/uploads';
 
 const HOUR = 3_600_000;
 const server = useServer();
@@ -183,6 +183,20 @@ describe('the sweep', () => {
     await sweepMedia(server.ctx);
     expect([await exists(abandoned), await storedFiles(abandoned)]).toEqual([false, []]);
     expect([await exists(resumed), await storedFiles(resumed)]).toEqual([true, ['part-0']]);
+  });
+
+  test('does not cost a returning founder their draft: the file is sent afresh', async () => {
+    const founder = await newFounder();
+    const photo = await smallPhoto();
+    const { id } = await start(founder, photo.size);
+    server.advanceClock(8 * 24 * HOUR);
+    await sweepMedia(server.ctx);
+
+    const onCreated = mock();
+    const transport = transportFor(founder, photo, 'photo');
+    const ready = await runUpload({ id, size: photo.size, transport, onCreated });
+    expect(ready.id).not.toBe(id);
+    expect(onCreated.mock.calls).toEqual([[ready.id]]);
   });
 
   test('removes media that nothing refers to, but not what an open report shows', async () => {

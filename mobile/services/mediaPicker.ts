@@ -1,6 +1,5 @@
 import { LIMITS, type MediaType } from '@founder-video/contract';
 import * as ImagePicker from 'expo-image-picker';
-import { Platform } from 'react-native';
 
 export type PickSource = 'library' | 'camera';
 
@@ -56,12 +55,10 @@ export async function recoverInterruptedPick(): Promise<PickedMedia[]> {
 }
 
 function mediaOf({ assets }: ImagePicker.ImagePickerResult): PickedMedia[] {
-  const unitsPerSecond = Platform.OS === 'web' ? 1 : 1000;
   return (assets ?? []).map(({ type, uri, mimeType, duration }) => ({
     type: type === 'video' || mimeType?.startsWith('video/') ? 'video' : 'photo',
     uri,
     mimeType,
-    // A video that a browser recorded says that it is endless.
-    durationSec: duration && Number.isFinite(duration) ? duration / unitsPerSecond : undefined,
+    durationSec: duration ? duration / 1000 : undefined,
   }));
 }

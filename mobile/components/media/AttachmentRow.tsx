@@ -10,7 +10,7 @@ function describe(status: UploadStatus): string {
     case 'uploading':
       return `Uploading ${Math.floor(status.fraction * 100)}%`;
     case 'paused':
-      return `Paused at ${Math.floor(status.fraction * 100)}%. It will resume by itself.`;
+      return `Paused at ${Math.floor(status.fraction * 100)}%, and will resume by itself. ${status.reason}`;
     case 'processing':
       return 'Processing…';
     case 'ready':
