@@ -67,6 +67,7 @@ test('offline after a restart, My interests shows what was saved, and a note wai
     screen.getByDisplayValue('Ask about margins ', { normalizer: (text) => text }),
   ).toBeTruthy();
   await waitFor(() => expect(phone.disk.get('outbox')).toContain('Ask about margins'));
+  await waitFor(() => expect(phone.disk.get('cache')).toContain('Ask about margins'));
 
   killApp();
   await renderApp({ url: '/interests' });

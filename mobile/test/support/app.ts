@@ -46,6 +46,10 @@ afterEach(async () => {
 export function killApp() {
   const saved = [phone.disk, phone.keychain].map((storage) => [storage, [...storage]] as const);
   cleanup();
+  // Otherwise the emptied cache would be saved, a moment later, over what the app left behind.
+  for (const cache of [queryClient.getQueryCache(), queryClient.getMutationCache()]) {
+    cache.listeners.clear();
+  }
   queryClient.clear();
   for (const store of stores) store.setState(store.getInitialState(), true);
   for (const [storage, entries] of saved) {
