@@ -72,6 +72,14 @@ describe('sending', () => {
     expect(pushedTo(id).filter((userId) => userId === founder.id)).toHaveLength(2);
   });
 
+  test('a repeat has open screens read again, as the first try may have told nobody', async () => {
+    const { founder, investor, id, first } = await openConversation(server);
+    const socket = await founder.listen();
+    await investor.call('sendMessage', about(id, { clientId: first.clientId, text: first.text }));
+    expect(await socket.next('conversation:changed')).toEqual({ conversationId: id });
+    expect(socket.heard('message:new')).toEqual([]);
+  });
+
   test('a clientId cannot be used in a second conversation, but two people may pick the same', async () => {
     const { founder, investor, first, id } = await openConversation(server);
     const other = await server.startup();
@@ -215,6 +223,8 @@ describe('revealing a name', () => {
     await reveal(investor, id, true);
     const [socket, otherSocket] = await Promise.all([founder.listen(), other.listen()]);
 
+    await rename(investor, 'Greta');
+    expect((await drained(server, founder, socket)).heard('conversation:changed')).toEqual([]);
     await rename(investor, 'Greta Lind');
     await socket.next('conversation:changed');
     expect(await titleFor(founder, id)).toBe('Greta Lind');

@@ -62,7 +62,9 @@ export const conversationSchema = z.object({
   investorLabel: z.string().nullable(),
   unreadCount: z.number(),
   /** Its text is cut to the length of a preview. */
-  lastMessage: messageSchema.pick({ text: true, mine: true, createdAt: true }).nullable(),
+  lastMessage: messageSchema
+    .pick({ text: true, mine: true, fromFounder: true, createdAt: true })
+    .nullable(),
   readOnly: z.enum(Object.keys(READ_ONLY_REASONS) as ReadOnlyReason[]).nullable(),
   /** The viewer's block, if it was made from this conversation. */
   blockId: idSchema.nullable(),

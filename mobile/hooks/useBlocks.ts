@@ -41,8 +41,8 @@ export function useBlock(): (target: BlockTarget) => Promise<boolean> {
     const confirmed = await confirm({
       title: isTeam ? 'Block these founders?' : 'Block this person?',
       message: isFounder
-        ? `You will no longer see their comments or messages, and they cannot write to your team. They are not notified. ${UNBLOCK_LIMIT_NOTE}`
-        : 'You will no longer see their comments or messages, and they cannot message you. They are not notified.',
+        ? `You will no longer see what they write, and they cannot write to your team. They are not notified. ${UNBLOCK_LIMIT_NOTE}`
+        : 'You will no longer see what they write, and they cannot message you. They are not notified.',
       confirmLabel: 'Block',
       danger: true,
     });
@@ -56,7 +56,7 @@ export function useUnblock(): (blockId: string) => Promise<boolean> {
   return async (id) => {
     const confirmed = await confirm({
       title: 'Remove this block?',
-      message: `You will see their comments and messages again, unless you also blocked them from somewhere else. ${isFounder ? UNBLOCK_LIMIT_NOTE : ''}`,
+      message: `You will see what they write again, unless you also blocked them from somewhere else. ${isFounder ? UNBLOCK_LIMIT_NOTE : ''}`,
       confirmLabel: 'Unblock',
     });
     async function unblock() {

@@ -39,13 +39,13 @@ function acceptsDisclosure(found: Disclosure[]): Promise<boolean> {
     message: `Your message seems to contain ${listed}. The founders will read it as it is, and it cannot be taken back.`,
     confirmLabel: 'Send anyway',
     cancelLabel: 'Keep editing',
+    danger: true,
   });
 }
 
 interface Composing {
   draft: MessageDraft;
   change: (change: Partial<MessageDraft>) => void;
-  length: number;
   canSend: boolean;
   send: () => Promise<void>;
 }
@@ -71,5 +71,5 @@ export function useComposing(thread: Thread): Composing {
   }
 
   const change: Composing['change'] = (part) => setDraft((current) => ({ ...current, ...part }));
-  return { draft, change, length, canSend, send };
+  return { draft, change, canSend, send };
 }

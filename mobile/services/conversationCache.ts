@@ -83,12 +83,12 @@ function openWith(message: Message, startupId: string): void {
 }
 
 function noteDelivery(message: Message): void {
-  const { conversationId, text, mine, createdAt } = message;
+  const { conversationId, text, mine, fromFounder, createdAt } = message;
   addMessage(message);
   // The row would show its earlier preview between "Pending" and the refetch.
   patchPagedItems('listConversations', {}, (row) =>
     row.id === conversationId && (row.lastMessage?.createdAt ?? '') < createdAt
-      ? { ...row, lastMessage: { text, mine, createdAt } }
+      ? { ...row, lastMessage: { text, mine, fromFounder, createdAt } }
       : row,
   );
   refreshOverview();

@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import { sessions, users, type UserRow } from '../db/schema';
@@ -19,7 +19,7 @@ const updateName = prepared((db) =>
   db
     .update(users)
     .set({ displayName: sql`${sql.placeholder('displayName')}` })
-    .where(byId)
+    .where(and(byId, ne(users.displayName, sql.placeholder('displayName'))))
     .returning(),
 );
 
@@ -27,9 +27,9 @@ export async function rename(ctx: Context, viewer: Viewer, displayName: string):
   if (!displayName && viewer.role !== 'investor') {
     throw fieldRefusal('invalid', 'displayName', 'Your name signs what you write, so enter one.');
   }
-  const [user] = await updateName(ctx, { userId: viewer.id, displayName });
-  if (viewer.role === 'investor') await followRename(ctx, viewer.id, displayName);
-  return found(user, 'account');
+  const [renamed] = await updateName(ctx, { userId: viewer.id, displayName });
+  if (renamed && viewer.role === 'investor') await followRename(ctx, viewer.id, displayName);
+  return renamed ?? getAccount(ctx, viewer.id);
 }
 
 export async function setPassword(ctx: Context, viewer: Viewer, password: string): Promise<void> {

@@ -56,7 +56,11 @@ export const messageIsVisible = sql`(not ${messages.removed}
 export const messageIsUnread = sql`(${messages.readAt} is null
   and ${messages.fromFounder} <> ${viewerIsFounder} and ${messageIsVisible})`;
 
+// Not `exists`, which the planner may answer by reading every user once.
+const anyFounder = sql`(select ${users.id} from ${users}
+  where ${eq(users.startupId, startups.id)} limit 1)`;
+
 export const readOnlyReason = sql<ReadOnlyReason | null>`case
   when ${isWithInvestor} and not ${startupIsLive} then 'unavailable'
-  when not exists (select from ${users} where ${eq(users.startupId, startups.id)}) then 'no_founders'
+  when ${anyFounder} is null then 'no_founders'
   when ${viewerIsBlocking} then 'blocking' end`;

@@ -45,6 +45,7 @@ const columns = {
   lastMessage: sql<ThreadRow['lastMessage']>`(select json_build_object(
       'text', left(${messages.text}, ${sql.raw(String(PREVIEW_LENGTH))}),
       'mine', ${eq(messages.senderId, viewerId)},
+      'fromFounder', ${messages.fromFounder},
       'createdAt', ${messages.createdAt})
     from ${messages} where ${inConversation} and ${messageIsVisible}
     order by ${desc(messages.position)} limit 1)`,

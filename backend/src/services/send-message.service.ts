@@ -98,6 +98,12 @@ function refuseUnlessOpen(viewer: Viewer, { readOnly, others }: Standing): void 
   if (readOnly) throw new Refusal('forbidden', READ_ONLY_REASONS[readOnly]);
 }
 
+const readersOf = (standing: Standing): string[] =>
+  roomsAmong(
+    standing,
+    standing.others.filter((other) => !other.blocksViewer),
+  );
+
 async function deliver(
   ctx: Context,
   viewer: Viewer,
@@ -105,8 +111,7 @@ async function deliver(
   message: ShownMessage,
 ): Promise<void> {
   const own = rooms.user(viewer.id);
-  const readers = standing.others.filter((other) => !other.blocksViewer);
-  ctx.realtime.emit(roomsAmong(standing, readers), 'message:new', messageView(message), [own]);
+  ctx.realtime.emit(readersOf(standing), 'message:new', messageView(message), [own]);
   ctx.realtime.emit([own], 'message:new', messageView(message, viewer.id));
 
   const investorId = standing.others.find((other) => !other.isFounder)?.id;
@@ -122,6 +127,21 @@ async function deliver(
 }
 
 /** A repeat gets the first answer, even if the conversation has closed since. */
+async function answerAgain(
+  ctx: Context,
+  standing: Standing,
+  values: Record<string, unknown>,
+): Promise<ShownMessage> {
+  const [earlier] = await selectSent(ctx, values);
+  if (earlier?.conversationId !== standing.conversationId) {
+    throw new Refusal('conflict', 'This clientId was already used in another conversation.');
+  }
+  // The first try may have died between its commit and its event.
+  const { conversationId } = earlier;
+  ctx.realtime.emit(readersOf(standing), 'conversation:changed', { conversationId });
+  return shown(earlier, standing);
+}
+
 export async function sendMessage(
   ctx: Context,
   viewer: Viewer,
@@ -133,11 +153,7 @@ export async function sendMessage(
   const quote = draft.quote ? JSON.stringify(draft.quote) : null;
   const values = { ...viewerValues(viewer), ...draft, quote, conversationId, startupId };
 
-  if (standing.isRepeat) {
-    const [earlier] = await selectSent(ctx, values);
-    if (earlier?.conversationId === conversationId) return shown(earlier, standing);
-    throw new Refusal('conflict', 'This clientId was already used in another conversation.');
-  }
+  if (standing.isRepeat) return answerAgain(ctx, standing, values);
   refuseUnlessOpen(viewer, standing);
 
   let inserted: MessageRow[];

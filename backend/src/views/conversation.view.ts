@@ -40,6 +40,7 @@ export function threadView<Row extends ThreadRow>(row: Row, role: Role): Thread 
     lastMessage: lastMessage && {
       text: lastMessage.text,
       mine: lastMessage.mine,
+      fromFounder: lastMessage.fromFounder,
       createdAt: new Date(lastMessage.createdAt).toISOString(),
     },
     readOnly: row.readOnly,

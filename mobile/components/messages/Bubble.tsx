@@ -23,7 +23,7 @@ export const Bubble = memo(function Bubble(props: BubbleProps) {
   const isRefused = unsent !== undefined && unsent.refusal !== null;
   const isOthers = message !== undefined && !message.mine;
   const isFilled = !isOthers && !isRefused;
-  const quietTone = isFilled ? 'onAccent' : 'muted';
+  const quietTone = isFilled ? 'onAccent' : isOutgoing ? 'secondary' : 'muted';
   const details = unsent
     ? [WORDING.pending]
     : [isOthers && message.author, clockTime(createdAt), showsSeen && 'Seen'];
@@ -46,6 +46,7 @@ export const Bubble = memo(function Bubble(props: BubbleProps) {
             'max-w-[84%] shrink gap-0.5 rounded-card border px-3.5 pb-2 pt-2.5 web:cursor-auto',
             isOutgoing ? 'rounded-br-[6px]' : 'rounded-bl-[6px]',
             isFilled ? 'border-accent bg-accent' : 'border-line bg-raised',
+            isOthers && isOutgoing && 'border-accent/40 bg-accent/10',
             isRefused && 'border-danger',
           )}
         >
@@ -60,7 +61,11 @@ export const Bubble = memo(function Bubble(props: BubbleProps) {
           {!isRefused && (
             <View className="flex-row items-center justify-end gap-1">
               {unsent && <Icon name="time-outline" size={12} tone={quietTone} />}
-              <Text variant="detail" tone={quietTone} className="shrink text-[11px] leading-4">
+              <Text
+                variant="detail"
+                tone={quietTone}
+                className="shrink text-right text-[11px] leading-4"
+              >
                 {details.filter(Boolean).join(' · ')}
               </Text>
             </View>

@@ -3,6 +3,7 @@ import { router, type Href } from 'expo-router';
 import { View } from 'react-native';
 import { Icon, Tap, Text, type Tone } from '@/components/ui';
 import { useMessageDraft, useUnsentMessages } from '@/hooks/useMessageDraft';
+import { useUser } from '@/store/session';
 import { clockTime, dayLabel } from '@/utils/dates';
 import { oneLine } from '@/utils/threadRows';
 import { ThreadAvatar } from './ThreadAvatar';
@@ -17,6 +18,7 @@ interface Preview {
 }
 
 function usePreview({ lastMessage, unreadCount }: RowThread, address: string): Preview {
+  const isFounder = useUser().role === 'founder';
   const [draft] = useMessageDraft(address);
   const unsent = useUnsentMessages().filter(({ input }) => input.params.id === address);
   const refused = unsent.find(({ refusal }) => refusal !== null);
@@ -24,10 +26,9 @@ function usePreview({ lastMessage, unreadCount }: RowThread, address: string): P
   if (refused) return { lead: 'Not sent', tone: 'danger', text: refused.input.body.text };
   if (pending) return { lead: WORDING.pending, text: pending.input.body.text };
   if (draft.text.trim() && !unreadCount) return { lead: 'Draft', tone: 'accent', text: draft.text };
-  return {
-    lead: lastMessage?.mine ? 'You' : undefined,
-    text: lastMessage?.text ?? 'No messages yet',
-  };
+  if (!lastMessage) return { text: 'No messages yet' };
+  const ownSide = lastMessage.fromFounder === isFounder ? 'Your team' : undefined;
+  return { lead: lastMessage.mine ? 'You' : ownSide, text: lastMessage.text };
 }
 
 function timeLabel(iso: string): string {
@@ -46,15 +47,17 @@ export function ConversationRow({ thread, address, href }: ConversationRowProps)
   const { title, lastMessage, readOnly, unreadCount = 0 } = thread;
   const { lead, tone = 'muted', text } = usePreview(thread, address);
   const time = lastMessage && timeLabel(lastMessage.createdAt);
+  const count = unreadCount > 99 ? '99+' : unreadCount;
   const isUnread = unreadCount > 0;
   const preview = oneLine(text.slice(0, 200));
+  // In the order shown, so that voice control finds the row by its visible words.
   const spoken = [
     title,
-    isUnread && `${unreadCount} unread`,
-    readOnly && 'read-only',
+    time,
     lead,
     preview,
-    time,
+    isUnread && `${count} unread`,
+    readOnly && 'read-only',
   ];
 
   return (
@@ -94,7 +97,7 @@ export function ConversationRow({ thread, address, href }: ConversationRowProps)
           {isUnread && (
             <View className="min-h-5 min-w-5 items-center justify-center rounded-full bg-accent px-1.5">
               <Text variant="detail" weight="bold" tone="onAccent">
-                {unreadCount > 99 ? '99+' : unreadCount}
+                {count}
               </Text>
             </View>
           )}

@@ -1,11 +1,15 @@
 import type { Thread } from '@founder-video/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Icon, Switch, Text } from '@/components/ui';
+import { Icon, Tap, Text } from '@/components/ui';
+import { SwitchTrack } from '@/components/ui/SwitchTrack';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useHideName } from '@/hooks/useReveal';
 import { toast } from '@/store/overlay';
 import { RevealSheet } from './RevealSheet';
+
+/** The bar never scrolls away, so it has to leave room for messages above the keyboard. */
+const MAX_TEXT_SCALE = 1.4;
 
 interface RevealBarProps {
   thread: Thread;
@@ -26,27 +30,33 @@ export function RevealBar({ thread, isConfirmed }: RevealBarProps) {
     else setIsAsking(true);
   }
 
+  const caveat = isConfirmed ? '' : ', unless you revealed your name earlier';
   return (
-    <View className="flex-row items-center gap-3 border-b border-line bg-card px-4 py-2">
-      <Icon name={nameRevealed ? 'eye' : 'eye-off-outline'} tone="accent" />
-      <View className="flex-1">
-        <Text variant="small" weight="semibold" maxFontSizeMultiplier={1.4}>
-          Reveal my name
-        </Text>
-        <Text variant="detail" tone="muted" aria-live="polite" maxFontSizeMultiplier={1.4}>
-          Founders see you as{' '}
-          <Text variant="detail" weight="bold" maxFontSizeMultiplier={1.4}>
-            {thread.investorLabel}
-          </Text>
-          {!isConfirmed && ', unless you revealed your name earlier'}
-        </Text>
-      </View>
-      <Switch
-        label="Reveal my name"
-        value={nameRevealed}
+    <>
+      <Tap
+        role="switch"
+        aria-label="Reveal my name"
+        accessibilityHint={`Founders see you as ${thread.investorLabel}${caveat}`}
+        aria-checked={nameRevealed}
         disabled={isHiding}
-        onValueChange={toggle}
-      />
+        onPress={toggle}
+        className="min-h-14 flex-row items-center border-b border-line bg-card px-4 py-2"
+      >
+        <Icon name={nameRevealed ? 'eye' : 'eye-off-outline'} tone="accent" />
+        <View className="flex-1 pl-2.5 pr-1">
+          <Text variant="small" weight="semibold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            Reveal my name
+          </Text>
+          <Text variant="detail" tone="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            Founders see you as{' '}
+            <Text variant="detail" weight="bold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+              {thread.investorLabel}
+            </Text>
+            {caveat}
+          </Text>
+        </View>
+        <SwitchTrack value={nameRevealed} />
+      </Tap>
       {id !== null && (
         <RevealSheet
           conversationId={id}
@@ -55,6 +65,6 @@ export function RevealBar({ thread, isConfirmed }: RevealBarProps) {
           onClose={() => setIsAsking(false)}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -9,7 +9,7 @@ import { useUser } from '@/store/session';
 const CONSEQUENCES: [IconName, string][] = [
   ['chatbubble-outline', 'The team may also work out which comments are yours.'],
   ['arrow-undo-outline', 'You can hide your name again, but they may remember it.'],
-  ['lock-closed-outline', 'Your email, ratings, notes and interest stay private.'],
+  ['lock-closed-outline', 'Your email address, ratings and notes stay private.'],
 ];
 
 interface RevealSheetProps {

@@ -30,7 +30,7 @@ function NoMessages({ thread }: { thread: Thread }) {
   if (thread.readOnly) return <EmptyState icon="chatbubbles-outline" title="No messages to show" />;
   const message = {
     investor:
-      'Only the founders read this. They are not told your name, or whether you follow, rate or would fund them.',
+      'Ask anything. The founders are not told your name, or whether you follow, rate or would fund them.',
     founder: 'Ask about your profile, your team or anything else. Your co-founders read this too.',
     staff: 'Every founder of this startup reads this, as does the rest of the platform team.',
   }[role];

@@ -5,7 +5,7 @@ import { PagedList } from '@/components/data/PagedList';
 import { Avatar, Button, EmptyState, Header, Notice, Screen, Text } from '@/components/ui';
 import type { IconName } from '@/components/ui';
 import { useBlockList, useUnblock } from '@/hooks/useBlocks';
-import { clockTime, longDate } from '@/utils/dates';
+import { clockTime, shortDate } from '@/utils/dates';
 
 const ORIGINS: Record<BlockOrigin, { label: string; icon: IconName }> = {
   conversation: { label: 'From a conversation', icon: 'chatbubbles-outline' },
@@ -16,7 +16,7 @@ const ORIGINS: Record<BlockOrigin, { label: string; icon: IconName }> = {
 function BlockRow({ block }: { block: Block }) {
   const unblock = useUnblock();
   const { label, icon } = ORIGINS[block.origin];
-  const when = `${longDate(block.createdAt)}, ${clockTime(block.createdAt)}`;
+  const when = `${shortDate(block.createdAt)}, ${clockTime(block.createdAt)}`;
   return (
     <View className="mx-4 flex-row items-center gap-3 border-b border-line py-3">
       <Avatar icon={icon} />
