@@ -1,5 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { PropsWithChildren } from 'react';
+import { RemovalNotices } from '@/components/moderation/RemovalNotices';
 import { PushListener } from '@/components/settings/PushListener';
 import { SuspendedScreen } from '@/components/settings/SuspendedScreen';
 import { useConnection } from '@/hooks/useConnection';
@@ -19,6 +20,7 @@ export function AccountProvider({ children }: PropsWithChildren) {
     <PersistQueryClientProvider client={queryClient} persistOptions={savedCacheOptions(user)}>
       {user.status === 'suspended' ? <SuspendedScreen /> : children}
       {user.status === 'active' && <PushListener />}
+      {user.status === 'active' && <RemovalNotices />}
     </PersistQueryClientProvider>
   );
 }

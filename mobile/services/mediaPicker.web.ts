@@ -1,25 +1,18 @@
+import { askForFiles } from './fileDialog.web';
 import type { PickedMedia, PickRequest } from './mediaPicker';
 
 // Browsers often give these files no type, and expo-image-picker then drops the whole selection.
 const ACCEPTED = { photo: 'image/*,.heic,.heif', video: 'video/*,.mov' };
 
 export async function pickMedia({ source, types, limit }: PickRequest): Promise<PickedMedia[]> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.hidden = true;
-  input.accept = types.map((type) => ACCEPTED[type]).join(',');
-  input.multiple = limit > 1;
-  if (source === 'camera') input.capture = 'environment';
-  // Safari sends no event to an input that is outside the page.
-  document.body.append(input);
-  await new Promise((resolve) => {
-    input.onchange = input.oncancel = resolve;
-    input.click();
+  const files = await askForFiles({
+    accept: types.map((type) => ACCEPTED[type]).join(','),
+    multiple: limit > 1,
+    ...(source === 'camera' && { capture: 'environment' }),
   });
-  input.remove();
 
   return Promise.all(
-    Array.from(input.files ?? [], async (file): Promise<PickedMedia> => {
+    files.map(async (file): Promise<PickedMedia> => {
       const looksLikeVideo = file.type.startsWith('video/') || /\.mov$/i.test(file.name);
       const type = looksLikeVideo || !types.includes('photo') ? 'video' : 'photo';
       const uri = URL.createObjectURL(file);

@@ -15,7 +15,7 @@ interface MediaCarouselProps {
   media: MediaItem[];
   startupName: string;
   onPress?: () => void;
-  onLongPress: () => void;
+  onLongPress?: () => void;
 }
 
 /** The first item sets the frame's shape. Every item is shown whole within it. */

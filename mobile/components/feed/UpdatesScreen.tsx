@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { StandingBanner } from '@/components/approval/StandingBanner';
 import { OfflineBanner } from '@/components/data/OfflineBanner';
 import { EmptyState, Header, IconButton, Screen } from '@/components/ui';
 import { useTeamUpdates } from '@/hooks/useUpdates';
@@ -34,6 +35,7 @@ export function UpdatesScreen() {
   return (
     <Screen tab header={<Header title="Updates" actions={discover} />}>
       <OfflineBanner />
+      {startupId && <StandingBanner />}
       {startupId ? (
         <TeamUpdates startupId={startupId} />
       ) : (

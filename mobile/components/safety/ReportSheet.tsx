@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { FormField, RadioRow, Sheet, SubmitButton, Text } from '@/components/ui';
 import { useReportForm } from '@/hooks/useReportForm';
 
-const REASON_LABELS: Record<NewReport['reason'], string> = {
+export const REASON_LABELS: Record<NewReport['reason'], string> = {
   spam: 'Spam',
   abuse: 'Abuse',
   misleading: 'Misleading',

@@ -1,8 +1,9 @@
 import { router, useScrollToTop } from 'expo-router';
 import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
-import { Header, Screen, SegmentedControl } from '@/components/ui';
+import { Header, Row, Screen, SegmentedControl } from '@/components/ui';
 import { setAppearance, useAppearance } from '@/design/appearance';
+import { useUser } from '@/store/session';
 import { AccountActions } from './AccountActions';
 import { AccountCard } from './AccountCard';
 import { NotificationSettings } from './NotificationSettings';
@@ -17,12 +18,22 @@ const APPEARANCES = [
 
 export function SettingsScreen() {
   const appearance = useAppearance((state) => state.appearance);
+  const { startupId } = useUser();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
 
   return (
     <Screen tab scroll scrollRef={scrollRef} header={<Header title="Settings" />}>
       <AccountCard />
+      {startupId && (
+        <SettingsGroup title="Your startup">
+          <Row
+            icon="document-text-outline"
+            label="Profile approval"
+            onPress={() => router.push('/approval')}
+          />
+        </SettingsGroup>
+      )}
       <NotificationSettings />
       <SecuritySettings />
       <SettingsGroup title="Appearance">
