@@ -61,4 +61,5 @@ module.exports = {
   projects: ['ios', 'android'].map(project),
   // The first test of a run also waits for the whole app to be compiled.
   testTimeout: 180_000,
+  maxWorkers: '100%',
 };

@@ -25,7 +25,8 @@ const steps = {
       postgres.stop,
     );
   },
-  production: () => serverTests(['./test/production']),
+  // These mostly wait, each file on a PostgreSQL server of its own.
+  production: () => serverTests(['--parallel=3', './test/production']),
   app: async () => {
     await requirePrograms('ffmpeg');
     await run('jest', [], { cwd: 'mobile' });

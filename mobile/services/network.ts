@@ -36,6 +36,11 @@ export function noteServerSilent(): void {
   if (onlineManager.isOnline()) void NetInfo.refresh();
 }
 
+/** Calls the listener when the phone has no network at all, as in airplane mode. */
+export function onLinkLost(listener: () => void): () => void {
+  return NetInfo.addEventListener(({ isConnected }) => isConnected === false && listener());
+}
+
 /** Calls the listener whenever the server comes back in reach or the app returns to the front. */
 export function onChanceToReconnect(listener: () => void): () => void {
   const stops = [onlineManager, focusManager].map((manager) =>

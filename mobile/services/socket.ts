@@ -2,7 +2,7 @@ import { WATCH_UPDATE, type ServerEventName, type ServerEvents } from '@founder-
 import { io } from 'socket.io-client';
 import { createStore } from 'zustand';
 import { createListeners } from './listeners';
-import { noteServerAnswered, noteServerSilent, onChanceToReconnect } from './network';
+import { noteServerAnswered, noteServerSilent, onChanceToReconnect, onLinkLost } from './network';
 import { recheckSaved } from './recheckSaved';
 import { refreshQueries, refreshRoute } from './routeCache';
 import { serverUrl } from './serverAddress';
@@ -74,11 +74,14 @@ export function startSocket(token: string): () => void {
     else if (socket.active) noteServerSilent();
   });
   const stopWatchingNetwork = onChanceToReconnect(reconnectNow);
+  // Left alone, a socket that died with the link would look connected until its ping is overdue.
+  const stopWatchingLink = onLinkLost(() => socket.disconnect());
 
   return () => {
     clearTimeout(retryTimer);
     clearTimeout(recheckTimer);
     stopWatchingNetwork();
+    stopWatchingLink();
     stopWatchingUpdate();
     socket.disconnect();
   };
