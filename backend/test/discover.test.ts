@@ -181,6 +181,7 @@ describe('search', () => {
     ['batter', 'Kilnly'],
     ['pollenpost', 'Pollen Post'],
     ['wrap', 'Tidewrap'],
+    ['ki', 'Kilnly'],
     ['tidewarp', 'Tidewrap'],
     ['kinly', 'Kilnly'],
     ['cilnly', 'Kilnly'],

@@ -2,7 +2,6 @@ import { idSchema, type DiscoverFilters, type Page } from '@founder-video/contra
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
-import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import { media, seenPitches, startups } from '../db/schema';
 import { FIRST_ID, readCursor, toPage } from '../utils/paging';
@@ -25,41 +24,43 @@ const viewer = placeholder('viewerId');
 export const isAfter = (order: SQLWrapper, id: SQLWrapper): SQL =>
   sql`(${startups.discoverOrder}, ${startups.id}) > (${order}, ${id})`;
 
-const matchesIfGiven = (column: SQLWrapper, name: string) =>
-  sql`(${column} = ${placeholder(name)}) is not false`;
-
-/** Takes the placeholders that `filterValues` fills. */
-export const passesFilters = and(
-  matchesIfGiven(startups.sector, 'sector'),
-  matchesIfGiven(startups.stage, 'stage'),
-  matchesIfGiven(startups.country, 'country'),
-  sql`not exists (select from ${seenPitches} where ${and(
-    eq(seenPitches.userId, placeholder('unseenBy')),
+const FILTERS = {
+  sector: eq(startups.sector, placeholder('sector')),
+  stage: eq(startups.stage, placeholder('stage')),
+  country: eq(startups.country, placeholder('country')),
+  // Not `not exists`, which PostgreSQL may answer by reading everything that the viewer has seen.
+  unseen: sql`(select true from ${seenPitches} where ${and(
+    eq(seenPitches.userId, viewer),
     eq(seenPitches.startupId, startups.id),
-  )})`,
+  )}) is null`,
+};
+const FILTER_NAMES = Object.keys(FILTERS) as (keyof typeof FILTERS)[];
+
+/** One statement for each set of filters, so that each is planned with the index that suits it. */
+export function perFilterSet<Statement>(
+  build: (passes: SQL | undefined) => Statement,
+): (filters: DiscoverFilters) => Statement {
+  const statements = new Map<string, Statement>();
+  return (filters) => {
+    const used = FILTER_NAMES.filter((name) => filters[name] && filters[name] !== 'false');
+    const statement =
+      statements.get(used.join()) ?? build(and(...used.map((name) => FILTERS[name])));
+    statements.set(used.join(), statement);
+    return statement;
+  };
+}
+
+const selectCards = perFilterSet((passes) =>
+  prepared((db) =>
+    db
+      .select({ ...cardColumns(viewer), order: startups.discoverOrder })
+      .from(startups)
+      .innerJoin(media, eq(media.id, startups.pitchMediaId))
+      .where(and(startupIsLive, isAfter(placeholder('order'), placeholder('id')), passes))
+      .orderBy(startups.discoverOrder, startups.id)
+      .limit(PAGE_LIMIT),
+  ),
 );
-
-export const filterValues = (
-  viewerId: string,
-  filters: DiscoverFilters,
-): Record<string, string | null> => ({
-  sector: filters.sector ?? null,
-  stage: filters.stage ?? null,
-  country: filters.country ?? null,
-  unseenBy: filters.unseen === 'true' ? viewerId : null,
-});
-
-const cardsWhere = (db: Database, condition?: SQL) =>
-  db
-    .select({ ...cardColumns(viewer), order: startups.discoverOrder })
-    .from(startups)
-    .innerJoin(media, eq(media.id, startups.pitchMediaId))
-    .where(and(startupIsLive, isAfter(placeholder('order'), placeholder('id')), condition))
-    .orderBy(startups.discoverOrder, startups.id)
-    .limit(PAGE_LIMIT);
-
-const selectAll = prepared((db) => cardsWhere(db));
-const selectFiltered = prepared((db) => cardsWhere(db, passesFilters));
 
 export async function listCards(
   ctx: Context,
@@ -67,9 +68,7 @@ export async function listCards(
   { cursor, ...filters }: DiscoverFilters & { cursor?: string },
 ): Promise<Page<CardRow>> {
   const [order, id] = readCursor(cursor, placeSchema) ?? FIRST_PLACE;
-  const wanted = filterValues(viewerId, filters);
-  const select = Object.values(wanted).some(Boolean) ? selectFiltered : selectAll;
-  const rows = await select(ctx, { viewerId, order, id, ...wanted });
+  const rows = await selectCards(filters)(ctx, { viewerId, order, id, ...filters });
   return toPage(rows, (row) => [row.order, row.id], CARDS_PER_PAGE);
 }
 

@@ -10,10 +10,9 @@ import type { CardRow } from '../views/startup-card.view';
 import {
   CARDS_PER_PAGE,
   FIRST_PLACE,
-  filterValues,
   isAfter,
   PAGE_LIMIT,
-  passesFilters,
+  perFilterSet,
   placeSchema,
 } from './discover.service';
 import { cardColumns } from './startup-card.service';
@@ -21,6 +20,7 @@ import { startupIsLive } from './visibility';
 
 /** Shorter words are one typo away from too many others. */
 const TYPO_LENGTHS = { least: 4, most: 20 };
+const SHORTEST_NAME_PART = 3;
 const MOST_WORDS_CORRECTED = 4;
 const SHORTEST_CORRECTED_PREFIX = 5;
 
@@ -35,30 +35,37 @@ const TIERS = [inName, and(inHeading, not(inName)), and(inText, not(inHeading), 
 
 const cursorSchema = z.tuple([z.boolean(), z.int().min(0).max(TIERS.length), placeSchema]);
 
-const pageOfTier = (matches: SQL | undefined, tier: number) => {
-  const [own, resumed] = [sql.raw(String(tier)), sql`${placeholder('tier')}::int`];
+/** The tiers in turn, each searched only while the page has room. */
+function matchesWhere(passes: SQL | undefined): SQL {
+  const resumed = sql`${placeholder('tier')}::int`;
   const isLater = isAfter(placeholder('order'), placeholder('id'));
-  return sql`(select ${own} as tier, ${startups.id} as match_id from ${startups}
-    where ${and(startupIsLive, matches, passesFilters)}
-      and (${own} > ${resumed} or (${own} = ${resumed} and ${isLater}))
-    order by ${startups.discoverOrder}, ${startups.id} limit ${PAGE_LIMIT})`;
-};
+  return TIERS.reduce<SQL>(
+    (closer, matches, index) => {
+      const tier = sql.raw(String(index));
+      return sql`with closer as (${closer}) select * from closer union all
+      (select ${tier}, ${startups.id} from ${startups}
+      where (select count(*) from closer) < ${PAGE_LIMIT} and ${and(startupIsLive, matches, passes)}
+        and (${tier} > ${resumed} or (${tier} = ${resumed} and ${isLater}))
+      order by ${startups.discoverOrder}, ${startups.id} limit ${PAGE_LIMIT})`;
+    },
+    sql`select 0 as tier, null::uuid as match_id where false`,
+  );
+}
 
-const selectMatches = prepared((db) =>
-  db
-    .select({
-      ...cardColumns(placeholder('viewerId')),
-      tier: sql<number>`tier`,
-      order: startups.discoverOrder,
-    })
-    .from(startups)
-    .innerJoin(
-      sql`(${sql.join(TIERS.map(pageOfTier), sql` union all `)}) as matches`,
-      sql`match_id = ${startups.id}`,
-    )
-    .innerJoin(media, eq(media.id, startups.pitchMediaId))
-    .orderBy(sql`tier`, startups.discoverOrder, startups.id)
-    .limit(PAGE_LIMIT),
+const selectMatches = perFilterSet((passes) =>
+  prepared((db) =>
+    db
+      .select({
+        ...cardColumns(placeholder('viewerId')),
+        tier: sql<number>`tier`,
+        order: startups.discoverOrder,
+      })
+      .from(startups)
+      .innerJoin(sql`(${matchesWhere(passes)}) as matches`, sql`match_id = ${startups.id}`)
+      .innerJoin(media, eq(media.id, startups.pitchMediaId))
+      .orderBy(sql`tier`, startups.discoverOrder, startups.id)
+      .limit(PAGE_LIMIT),
+  ),
 );
 
 // The database folds the query, so that it is folded exactly as the stored text was.
@@ -78,6 +85,12 @@ const selectKnownTerms = prepared((db) =>
 
 /** Words hold only letters and digits, so they are safe in a `tsquery` and in a `like` pattern. */
 const asPrefix = (word: string) => `'${word}':*`;
+
+/** Any part of a name, or only its start while too little is typed for the index to find a part. */
+const asNamePattern = (words: string[]) =>
+  words.some((word) => word.length >= SHORTEST_NAME_PART)
+    ? `%${words.join('%')}%`
+    : `${words.join('')}%`;
 
 async function withCorrections(ctx: Context, word: string): Promise<string> {
   if (word.length < TYPO_LENGTHS.least || word.length > TYPO_LENGTHS.most) return asPrefix(word);
@@ -109,14 +122,14 @@ export async function searchCards(
         isCorrected && n < MOST_WORDS_CORRECTED ? withCorrections(ctx, word) : asPrefix(word),
       ),
     );
-    const sought = { name: `%${words.join('%')}%`, words: terms.join(' & ') };
-    const rows = await selectMatches(ctx, {
+    const sought = { name: asNamePattern(words), words: terms.join(' & ') };
+    const rows = await selectMatches(filters)(ctx, {
       viewerId,
       tier,
       order,
       id,
       ...sought,
-      ...filterValues(viewerId, filters),
+      ...filters,
     });
     return toPage(rows, (row) => [isCorrected, row.tier, [row.order, row.id]], CARDS_PER_PAGE);
   }

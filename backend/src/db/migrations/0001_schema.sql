@@ -427,7 +427,8 @@ CREATE INDEX "startups_discover_order_id_index" ON "startups" USING btree ("disc
 CREATE INDEX "startups_status_created_at_id_index" ON "startups" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "startups_created_at_id_index" ON "startups" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "startups_pitch_media_id_index" ON "startups" USING btree ("pitch_media_id");--> statement-breakpoint
-CREATE INDEX "startups_country_index" ON "startups" USING btree ("country") WHERE "startups"."status" = 'live';--> statement-breakpoint
+CREATE INDEX "startups_country_discover_order_id_index" ON "startups" USING btree ("country","discover_order","id") WHERE "startups"."status" = 'live';--> statement-breakpoint
+CREATE INDEX "startups_sector_discover_order_id_index" ON "startups" USING btree ("sector","discover_order","id") WHERE "startups"."status" = 'live';--> statement-breakpoint
 CREATE INDEX "startups_search_name_index" ON "startups" USING gin ("search_name" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "startups_search_heading_index" ON "startups" USING gin ("search_heading") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "startups_search_text_index" ON "startups" USING gin ("search_text") WITH (fastupdate=false);--> statement-breakpoint

@@ -94,7 +94,10 @@ export const startups = pgTable(
     index().on(t.createdAt, t.id),
     index().on(t.pitchMediaId),
     index()
-      .on(t.country)
+      .on(t.country, t.discoverOrder, t.id)
+      .where(sql`${t.status} = 'live'`),
+    index()
+      .on(t.sector, t.discoverOrder, t.id)
       .where(sql`${t.status} = 'live'`),
     index().using('gin', t.searchName.op('gin_trgm_ops')).with(SEARCH_INDEX),
     index().using('gin', t.searchHeading).with(SEARCH_INDEX),
