@@ -27,8 +27,6 @@ async function change(changes: Partial<LocalLock>): Promise<void> {
 
 async function forget(): Promise<void> {
   useLock.setState({ stage: 'setup', saved: null });
-  // The token is deleted first: an app killed in between must not reopen signed in with no passcode.
-  await Promise.resolve();
   await secureStorage.remove(KEY);
 }
 

@@ -44,8 +44,10 @@ export function setUser(user: Me): void {
 
 /** Forgets the sign-in on this phone. The outbox and drafts wait for the same account. */
 export async function endSession(): Promise<void> {
+  // The token goes before the passcode does, so an app killed in between cannot reopen unlocked.
+  const removal = Promise.all([secureStorage.remove(TOKEN_KEY), AsyncStorage.removeItem(USER_KEY)]);
   useSession.setState(SIGNED_OUT, true);
-  await Promise.all([secureStorage.remove(TOKEN_KEY), AsyncStorage.removeItem(USER_KEY)]);
+  await removal;
 }
 
 export function onSessionEnd(listener: (user: Me) => void): () => void {

@@ -55,7 +55,7 @@ function CodeStep({ email, onAccepted, onBack }: CodeStepProps) {
   const form = useCodeForm(email, onAccepted);
   const about = useRouteQuery('about');
   const resend = useRouteMutation('requestLink', {
-    onSuccess: () => toast('Sent again. Use the newest email.'),
+    onSuccess: () => toast('Sent again.'),
     onError: (error) => toast(messageOf(error)),
   });
   return (

@@ -1,7 +1,8 @@
-import { WORDING, type NotificationKind } from '@founder-video/contract';
+import { WORDING, type NotificationKind, type Role } from '@founder-video/contract';
 import { QueryState } from '@/components/data/QueryState';
 import { Notice, SwitchRow, type IconName } from '@/components/ui';
 import { useNotificationPermission, useNotificationPrefs } from '@/hooks/useNotifications';
+import { useUser } from '@/store/session';
 import { SettingsGroup } from './SettingsGroup';
 
 const ROWS: { kind: NotificationKind; label: string; icon: IconName }[] = [
@@ -12,7 +13,16 @@ const ROWS: { kind: NotificationKind; label: string; icon: IconName }[] = [
   { kind: 'productNews', label: 'Product news', icon: 'megaphone-outline' },
 ];
 
+/** Founders and staff follow nobody, and staff write no comments. */
+const NEVER_SENT_TO: Record<Role, NotificationKind[]> = {
+  investor: [],
+  founder: ['newUpdate'],
+  staff: ['newUpdate', 'commentReply'],
+};
+
 export function NotificationSettings() {
+  const { role } = useUser();
+  const rows = ROWS.filter(({ kind }) => !NEVER_SENT_TO[role].includes(kind));
   const { query, pending, set } = useNotificationPrefs();
   const { isAllowed, turnOn } = useNotificationPermission();
   return (
@@ -29,7 +39,7 @@ export function NotificationSettings() {
       )}
       <QueryState query={query}>
         {(prefs) =>
-          ROWS.map(({ kind, ...row }) => (
+          rows.map(({ kind, ...row }) => (
             <SwitchRow
               key={kind}
               {...row}

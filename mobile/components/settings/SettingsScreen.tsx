@@ -32,6 +32,11 @@ export function SettingsScreen() {
             label="Profile approval"
             onPress={() => router.push('/approval')}
           />
+          <Row
+            icon="chatbubbles-outline"
+            label="Team chat"
+            onPress={() => router.push('/team-chat')}
+          />
         </SettingsGroup>
       )}
       <NotificationSettings />

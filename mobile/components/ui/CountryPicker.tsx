@@ -76,9 +76,6 @@ export function CountryPicker({
                 {name}
               </Text>
               {code === value && <Icon name="checkmark" tone="accent" />}
-              <Text variant="small" tone="muted">
-                {code}
-              </Text>
             </Tap>
           )}
         />

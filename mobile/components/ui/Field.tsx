@@ -69,7 +69,7 @@ export function PickerField({ text, placeholder, icon, onPress, ...field }: Pick
   return (
     <Field {...field}>
       <Tap
-        aria-label={text ? `${field.label}: ${text}` : field.label}
+        aria-label={`${field.label}: ${text ?? placeholder}`}
         onPress={onPress}
         className={cn(fieldBox(field), 'gap-2 px-3.5 py-2')}
       >
