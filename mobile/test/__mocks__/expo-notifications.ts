@@ -1,20 +1,32 @@
+import { Platform } from 'react-native';
 import { phone } from '../support/phone';
 
 export const AndroidImportance = { HIGH: 6 };
 
-const permission = async () => ({ granted: phone.notifications.areAllowed, canAskAgain: false });
+export async function getPermissionsAsync() {
+  const { areAllowed, willAnswer } = phone.notifications;
+  return { granted: areAllowed, canAskAgain: willAnswer !== undefined };
+}
 
-export const getPermissionsAsync = permission;
-export const requestPermissionsAsync = permission;
+/** The system asks once, and Android only after the app has made a channel. */
+export async function requestPermissionsAsync() {
+  const { willAnswer, hasChannel } = phone.notifications;
+  if (willAnswer !== undefined && (hasChannel || Platform.OS === 'ios')) {
+    Object.assign(phone.notifications, { areAllowed: willAnswer, willAnswer: undefined });
+  }
+  return getPermissionsAsync();
+}
+
 export const setNotificationHandler = () => {};
-export const setNotificationChannelAsync = async () => null;
+export const setNotificationChannelAsync = async () => void (phone.notifications.hasChannel = true);
 export const scheduleNotificationAsync = async (request) =>
   void phone.notifications.shown.push(request);
 export const dismissAllNotificationsAsync = async () => void phone.notifications.shown.splice(0);
-export const getLastNotificationResponse = () => null;
-export const clearLastNotificationResponse = () => {};
+export const getLastNotificationResponse = () => phone.notifications.lastTap;
+export const clearLastNotificationResponse = () => void (phone.notifications.lastTap = null);
 
 export function addNotificationResponseReceivedListener(listener) {
-  phone.notifications.tap = (request) => listener({ notification: { request } });
-  return { remove: () => delete phone.notifications.tap };
+  const { tapListeners } = phone.notifications;
+  tapListeners.add(listener);
+  return { remove: () => tapListeners.delete(listener) };
 }

@@ -5,6 +5,20 @@ let isOnline = true;
 
 const connection = () => ({ type: isOnline ? 'wifi' : 'none', isConnected: isOnline, details: {} });
 
+const notificationCentre = () => ({
+  areAllowed: true,
+  /** What the person will say to the system's question, while it is still unasked. */
+  willAnswer: undefined,
+  hasChannel: false,
+  shown: [],
+  lastTap: null,
+  tapListeners: new Set(),
+  tap(request) {
+    const response = (this.lastTap = { notification: { request } });
+    this.tapListeners.forEach((listener) => listener(response));
+  },
+});
+
 /** The phone's hardware, as the fakes in `test/__mocks__` present it to the app. */
 export const phone = {
   disk: new Map<string, string>(),
@@ -12,7 +26,7 @@ export const phone = {
   /** The keychain cannot be read while the phone itself is locked. */
   isLocked: false,
   biometrics: { isEnrolled: false, recognises: true },
-  notifications: { areAllowed: true, shown: [] },
+  notifications: notificationCentre(),
 
   setOnline(online: boolean) {
     isOnline = online;
@@ -31,7 +45,7 @@ export const phone = {
     phone.keychain.clear();
     phone.isLocked = false;
     phone.biometrics = { isEnrolled: false, recognises: true };
-    phone.notifications = { areAllowed: true, shown: [] };
+    phone.notifications = notificationCentre();
     if (!isOnline) phone.setOnline(true);
     if (AppState.currentState !== 'active') phone.setAppState('active');
   },

@@ -1,0 +1,2 @@
+export const enableAppSwitcherProtectionAsync = jest.fn(async () => {});
+export const preventScreenCaptureAsync = jest.fn(async () => {});

@@ -1,0 +1,63 @@
+import { WORDING } from '@founder-video/contract';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
+import { enterPasscode, phone, renderApp, server } from './support/app';
+
+async function press(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function pickBirthDate(date: Date) {
+  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+  await press(/^Birth date/);
+  if (Platform.OS === 'android') {
+    return act(async () => openDialog.mock.lastCall[0].onValueChange({}, date));
+  }
+  await screen.findByText('Done');
+  await act(async () => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, date));
+  await press('Done');
+  await waitFor(() => expect(screen.queryByText('Done') === null).toBe(true));
+}
+
+test('sign-up takes the birth date from the phone’s picker and stops a 17-year-old', async () => {
+  const email = `${randomUUID()}@example.test`;
+  await renderApp({ url: '/sign-up' });
+  fireEvent.changeText(await screen.findByLabelText('Email'), email);
+  fireEvent.changeText(screen.getByLabelText('Password'), 'correct horse');
+  await press(/^Country/);
+  fireEvent.changeText(await screen.findByLabelText('Search countries'), 'uk');
+  await press('United Kingdom');
+
+  await pickBirthDate(new Date(new Date().getFullYear() - 17, 0, 1));
+  await press('Create account');
+  await screen.findByText(WORDING.underAge);
+
+  await pickBirthDate(new Date(1965, 2, 9, 0, 5));
+  await press('Create account');
+  await enterPasscode();
+  expect(
+    await server.sql(`select birth_date::text, country from users where email = '${email}'`),
+  ).toEqual([{ birth_date: '1965-03-09', country: 'GB' }]);
+});
+
+test('signing out warns about a draft, and can be called off', async () => {
+  const investor = await server.investor();
+  phone.disk.set(
+    'drafts',
+    JSON.stringify({ version: 1, state: { byAccount: { [investor.id]: { note: 'Unsent' } } } }),
+  );
+  await renderApp({ as: investor, url: '/settings' });
+
+  await press('Sign out');
+  await screen.findByText(/Signing out discards them/);
+  await press('Cancel');
+  await waitFor(() => expect(screen.queryByText('Sign out?') === null).toBe(true));
+  expect(phone.disk.get('drafts')).toContain('Unsent');
+
+  await press('Sign out');
+  await press('Discard and sign out');
+  await screen.findByText('Create account');
+  await waitFor(() => expect(phone.disk.get('drafts')).not.toContain('Unsent'));
+});
