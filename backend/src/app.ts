@@ -7,6 +7,7 @@ import { logRequests } from './middleware/request-log.middleware';
 import { securityHeaders } from './middleware/security.middleware';
 import { apiRouter } from './routes/api';
 import { mediaRouter } from './routes/media.routes';
+import { applyRouter } from './web/apply/router';
 import { webAppRouter } from './web/web-app';
 
 export function createApp(ctx: Context): Express {
@@ -18,6 +19,7 @@ export function createApp(ctx: Context): Express {
     .use(securityHeaders(config))
     .use('/media', mediaRouter(ctx), unknownRoute)
     .use('/api', compression(), apiRouter(ctx), unknownRoute)
+    .use('/apply', applyRouter(), unknownRoute)
     .use(webAppRouter(config.webAppDir), unknownRoute)
     .use(answerErrors(log));
 }

@@ -13,13 +13,12 @@ import { Avatar, Chip, EmptyState, Header, IconButton, Screen, Tap, Text } from 
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { usePagedRoute } from '@/hooks/useRouteQuery';
 import { shortDate } from '@/utils/dates';
-import { badgesOf, StatusBadges } from './StatusBadges';
+import { StatusBadges } from './StatusBadges';
 
 function QueueRow({ startup }: { startup: ReviewItem }) {
   return (
     <Tap
       role="link"
-      aria-label={[startup.name, ...badgesOf(startup).map(({ label }) => label)].join(', ')}
       onPress={() => router.push(`/staff/startups/${startup.id}`)}
       className="mx-4 flex-row gap-3 border-b border-line py-3"
     >

@@ -20,7 +20,7 @@ const STATUS_TONES: Record<StartupStatus, BadgeTone> = {
   suspended: 'danger',
 };
 
-export function badgesOf(startup: Standing): { label: string; tone: BadgeTone }[] {
+function badgesOf(startup: Standing): { label: string; tone: BadgeTone }[] {
   const { status, featured, featuredRank, hasFounders, revisionState } = startup;
   const isLive = status === 'live';
   const rank = featuredRank === null ? '' : ` #${featuredRank}`;

@@ -63,7 +63,7 @@ export function VisibilityRows({ review }: { review: Review }) {
         title="Rank among the featured"
         description="1 comes first. Startups with no rank follow the ranked ones."
         schema={typedRankSchema}
-        field={{ label: 'Rank', inputMode: 'numeric', placeholder: String(featuredRank ?? '') }}
+        field={{ label: 'Rank', inputMode: 'numeric', placeholder: 'No rank' }}
         button={{ label: 'Save rank' }}
         send={(rank) => feature.send({ params, body: { featured: true, rank } })}
       />
