@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import {
+  startTransition,
   useCallback,
   useEffect,
   useEffectEvent,
@@ -48,7 +49,8 @@ export function usePitchFeed(feed: DiscoverFeed, height: number, onArrive: () =>
     onLand: useCallback(
       (target) => {
         pool.landOn(target);
-        setPage(target);
+        // The card being recycled is out of sight, so drawing it gives way to the slide.
+        startTransition(() => setPage(target));
         onArrive();
       },
       [onArrive, pool],

@@ -6,6 +6,7 @@ import { OverlayHost } from '@/components/ui/OverlayHost';
 import { ThemeProvider } from '@/design/ThemeProvider';
 import { queryClient } from '@/services/queryClient';
 import { restoreSavedState } from '@/services/restoreSavedState';
+import '@/services/video/mediaCache';
 
 void SplashScreen.preventAutoHideAsync();
 

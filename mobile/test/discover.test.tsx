@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { players } from 'expo-video';
+import { clearVideoCacheAsync, players } from 'expo-video';
 import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { signOut } from '@/services/signOut';
+import { useLink } from '@/store/link';
 import { enterPasscode, phone, renderApp, server } from './support/app';
 
 const playing = () => [...players].filter((player) => player.playing);
@@ -59,7 +61,7 @@ test('plays the first pitch muted, and carries the sound choice from card to car
 });
 
 test('plays nothing behind the lock, in the background or on another tab', async () => {
-  const { cards, unmount } = await openDiscover({ locked: true });
+  const { cards } = await openDiscover({ locked: true });
   await screen.findByText(cards[0].name, { includeHiddenElements: true });
   expect(playing()).toEqual([]);
   await enterPasscode();
@@ -72,8 +74,11 @@ test('plays nothing behind the lock, in the background or on another tab', async
 
   fireEvent.press(screen.getByLabelText('Settings'));
   await waitFor(() => expect([playing().length, players.size]).toEqual([0, 1]));
-  unmount();
-  await waitFor(() => expect(players.size).toBe(0));
+
+  clearVideoCacheAsync.mockClear();
+  await act(() => signOut({ keepUnsent: false }));
+  await waitFor(() => expect(clearVideoCacheAsync).toHaveBeenCalledTimes(1));
+  expect(players.size).toBe(0);
 });
 
 test('a video that fails offers Retry, from the second at which it stopped', async () => {
@@ -87,6 +92,33 @@ test('a video that fails offers Retry, from the second at which it stopped', asy
     expect(player).toMatchObject({ currentTime: 5, playing: true, status: 'readyToPlay' }),
   );
   expect(screen.queryByText("This video couldn't be played.")).toBeNull();
+});
+
+test('a pitch that stalls in high quality goes on in low, from the same second', async () => {
+  const { cards } = await openDiscover();
+  playTo(await watching(cards[0]), 2);
+  useLink.setState({ samples: [9000] });
+  playTo(playing()[0], 3);
+  swipe(-400);
+  const player = await watching(cards[1]);
+  expect(player.source.uri).toContain(cards[1].pitchVideoUrl);
+
+  playTo(player, 6);
+  act(() => player.setStatus('loading'));
+  await waitFor(() => expect(player.source.uri).toContain(cards[1].pitchVideoLowUrl));
+  await waitFor(() => expect(player).toMatchObject({ currentTime: 6, playing: true }));
+});
+
+test("a profile's own player takes over from the card's, and gives way again", async () => {
+  const { cards } = await openDiscover();
+  const onCard = await watching(cards[0]);
+  await press('Open profile');
+  await press(/^Play .*pitch/);
+  await waitFor(() => expect(playing()).toEqual([expect.objectContaining({ muted: false })]));
+  expect([onCard.playing, players.size]).toEqual([false, 2]);
+
+  await press('Back');
+  expect(await watching(cards[0])).toBe(onCard);
 });
 
 test('a screen reader moves between cards and hears their names', async () => {
@@ -123,7 +155,7 @@ test('"Not seen yet" leaves out a pitch that was watched, but not one that was f
 test('search forgives a typo and missing accents', async () => {
   await openDiscover({ url: '/search' });
   fireEvent.changeText(await screen.findByLabelText('Search startups'), 'velomlue');
-  await waitFor(() => expect(screen.queryByText('Tidewrap')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Tidewrap').length).toBe(0));
   await screen.findByText('Vélomule');
 });
 

@@ -1,6 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+/** Lets a browser move the page as one picture, instead of painting it again every frame. */
+const OWN_LAYER = Platform.select<object>({ web: { willChange: 'transform' } });
 
 interface SlidingPageProps {
   page: number;
@@ -27,7 +30,7 @@ export function SlidingPage({
       aria-hidden={!isCurrent}
       // On the web this also keeps the keyboard's focus off the pages that are out of sight.
       {...{ inert: !isCurrent }}
-      style={[StyleSheet.absoluteFill, place]}
+      style={[StyleSheet.absoluteFill, OWN_LAYER, place]}
     >
       {children}
     </Animated.View>

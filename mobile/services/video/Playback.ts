@@ -7,6 +7,7 @@ import { deservesSwapToHigh, qualityFor } from '@/utils/playback/quality';
 import { IDLE_PLAYER, type PlayerState } from '@/utils/playback/schedule';
 import type { Quality, Video } from '@/utils/playback/video';
 import { ignoreInterruptedPlay } from './interruptedPlay';
+import { holdVideoCache } from './mediaCache';
 import { LinkMeter } from './LinkMeter';
 
 const TICK_SEC = 0.25;
@@ -57,6 +58,7 @@ export class Playback {
   /** Call once the player's view is mounted: on the web it fetches nothing before. */
   attach(player: VideoPlayer): () => void {
     this.player = player;
+    const leaveCache = holdVideoCache();
     const subscriptions = [
       // Asking an Android player for its position blocks, so it is only ever read from here.
       player.addListener('timeUpdate', ({ currentTime, bufferedPosition }) =>
@@ -77,7 +79,10 @@ export class Playback {
       subscriptions.forEach((subscription) => subscription.remove());
       player.timeUpdateEventInterval = 0;
       player.pause();
-      void player.replaceAsync(null).finally(() => player.release());
+      void player.replaceAsync(null).finally(() => {
+        player.release();
+        leaveCache();
+      });
     };
   }
 

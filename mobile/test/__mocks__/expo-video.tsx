@@ -94,3 +94,7 @@ export function VideoView({ player, onFirstFrameRender, ...view }) {
   }, [player, onFirstFrameRender]);
   return <View {...view} />;
 }
+
+export const clearVideoCacheAsync = jest.fn(async () => {
+  if (players.size > 0) throw new Error('Cannot clear the cache while there are active players');
+});
