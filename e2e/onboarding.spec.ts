@@ -72,7 +72,7 @@ test('a startup applies on the web, is reviewed, goes live and posts an update',
     Password: 'a long password',
     'Birth date': '1991-04-02',
   });
-  await button(founder, 'Country').click();
+  await button(founder, 'Country: Choose a country').click();
   await founder.getByRole('searchbox').fill('Ireland');
   await button(founder, 'Ireland').click();
   await button(founder, 'Create account').click();

@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import { biometricsIcon } from '@/components/lock/biometricsIcon';
 import { Row, SwitchRow } from '@/components/ui';
 import { useBiometrics } from '@/hooks/useBiometrics';
+import { useUser } from '@/store/session';
 import { SettingsGroup } from './SettingsGroup';
 
 export function SecuritySettings() {
+  const { role } = useUser();
   const { name, enabled, setEnabled } = useBiometrics();
   return (
     <SettingsGroup title="Privacy and security">
@@ -14,11 +16,13 @@ export function SecuritySettings() {
         detail="What founders can and cannot see"
         onPress={() => router.push('/privacy')}
       />
-      <Row
-        icon="ban-outline"
-        label="Blocked users"
-        onPress={() => router.push('/account/blocked')}
-      />
+      {role !== 'staff' && (
+        <Row
+          icon="ban-outline"
+          label="Blocked users"
+          onPress={() => router.push('/account/blocked')}
+        />
+      )}
       <Row
         icon="keypad-outline"
         label="Change passcode"
