@@ -1,6 +1,8 @@
 import { WORDING } from '@founder-video/contract';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 import { enterPasscode, phone, renderApp, server } from './support/app';
@@ -60,4 +62,19 @@ test('signing out warns about a draft, and can be called off', async () => {
   await press('Discard and sign out');
   await screen.findByText('Create account');
   await waitFor(() => expect(phone.disk.get('drafts')).not.toContain('Unsent'));
+});
+
+test('the data download goes to the share sheet, and leaves the phone at sign-out', async () => {
+  const investor = await server.investor();
+  await renderApp({ as: investor, url: '/settings' });
+  await press('Download my data');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const file = new File(shareAsync.mock.lastCall[0]);
+  expect(await file.text()).toContain(investor.email);
+
+  await press('Sign out');
+  await screen.findByText('Sign out?');
+  fireEvent.press(screen.getByLabelText('Sign out'));
+  await screen.findByText('Create account');
+  expect(file.exists).toBe(false);
 });
