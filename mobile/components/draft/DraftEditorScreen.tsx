@@ -25,8 +25,8 @@ const PAGES = [
   { value: 'story', label: 'Story', parts: SECTIONS, Fields: SectionFields },
   { value: 'video', label: 'Video', parts: ['captions'], Fields: VideoFields },
   { value: 'team', label: 'Team', parts: ['team'], Fields: TeamFields },
-  { value: 'milestones', label: 'Milestones', parts: ['milestones'], Fields: MilestoneFields },
   { value: 'faq', label: 'FAQ', parts: ['faqs'], Fields: FaqFields },
+  { value: 'milestones', label: 'Milestones', parts: ['milestones'], Fields: MilestoneFields },
 ] as const;
 type Page = (typeof PAGES)[number];
 

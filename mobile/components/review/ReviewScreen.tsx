@@ -121,7 +121,7 @@ function StartupReview({ review }: { review: Review }) {
         <Row
           icon="eye-outline"
           label="Preview"
-          detail="The draft as investors will see it"
+          detail="As investors will see it"
           onPress={() => router.push(`/staff/startups/${id}/preview`)}
         />
         <Row
