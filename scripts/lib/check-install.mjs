@@ -34,7 +34,9 @@ async function useDemo(url) {
   const headers = { authorization: `Bearer ${(await signIn.json()).token}` };
   const { items } = await (await fetchOk(`${url}/api/discover`, { headers })).json();
   await (await fetchOk(url + items[0].pitchVideoUrl)).arrayBuffer();
-  await fetchOk(`${url}/apply`);
+  for (const file of ['', '/main.js', '/style.css', '/fonts/index.css']) {
+    await fetchOk(`${url}/apply${file}`);
+  }
 }
 
 /** Installs the package away from the checkout, and runs its demo from yet another folder. */
