@@ -62,4 +62,6 @@ module.exports = {
   // The first test of a run also waits for the whole app to be compiled.
   testTimeout: 180_000,
   maxWorkers: '100%',
+  // A call in flight when its test file ends can leave a socket open that nothing will read.
+  forceExit: true,
 };
