@@ -87,11 +87,9 @@ test('a backup taken while running restores on an empty machine, as the manual s
   const params = { id: startup.id };
   const photo = await upload(founder.on(api), await smallPhoto(), 'photo');
   await investor.on(api).call('follow', { params });
-  await founder
-    .on(api)
-    .call('postUpdate', {
-      body: { clientId: crypto.randomUUID(), text: 'Kept', uploadIds: [photo.id] },
-    });
+  await founder.on(api).call('postUpdate', {
+    body: { clientId: crypto.randomUUID(), text: 'Kept', uploadIds: [photo.id] },
+  });
   await investor
     .on(api)
     .call('messageStartup', { params, body: { clientId: crypto.randomUUID(), text: 'Also kept' } });
