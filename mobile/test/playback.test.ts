@@ -91,6 +91,11 @@ describe('sharing the link', () => {
     expect(steps({ 1: stalled, 2: holding(2, ready) })[2]).toBe('keep');
   });
 
+  test('does not make the next video wait its turn while the viewer flicks', () => {
+    expect(steps({ 1: holding(1) }, { flicking: true })).toEqual(['unload', 'keep', 'load']);
+    expect(steps({ 1: holding(1, { stalled: true }) }, { flicking: true })[2]).toBe('unload');
+  });
+
   test('goes on past a video that failed', () => {
     expect(steps({ 1: holding(1, { failed: true }) })).toEqual(['unload', 'keep', 'load']);
   });

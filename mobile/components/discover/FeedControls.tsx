@@ -58,7 +58,7 @@ export function FeedControls({
         <View
           pointerEvents="none"
           className="absolute flex-row items-center gap-1.5 self-center rounded-full bg-black/75 px-4 py-2"
-          style={{ top: top + 56 }}
+          style={{ top: top + 4 }}
         >
           <Text variant="small" weight="bold" tone="white">
             2× speed

@@ -59,6 +59,9 @@ export const PitchCard = memo(function PitchCard({
         onPressOut={() => onHold(false)}
         className="absolute inset-0"
       />
+      <View pointerEvents="box-none" className="z-10 mt-28 flex-1">
+        <PlaybackTrouble video={video} playback={playback} />
+      </View>
       <View pointerEvents="box-none">
         <Scrim edge="bottom" />
         <SeekBar video={video} playback={playback} onScrubbing={setIsScrubbing} />
@@ -79,7 +82,6 @@ export const PitchCard = memo(function PitchCard({
           <CardButtons card={card} isInvestor={isInvestor} />
         </View>
       </View>
-      <PlaybackTrouble video={video} playback={playback} />
     </View>
   );
 });

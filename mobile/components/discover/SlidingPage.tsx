@@ -12,7 +12,6 @@ interface SlidingPageProps {
   height: number;
 }
 
-/** Each page moves by itself: Android sends no touches to a child outside its parent's bounds. */
 export function SlidingPage({
   page,
   isCurrent,

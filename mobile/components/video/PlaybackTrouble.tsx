@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { Button, Icon, Text } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
 import { colors } from '@/design/tokens';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePlayback } from '@/hooks/usePlayback';
@@ -21,13 +21,17 @@ export function PlaybackTrouble({ video, playback }: { video: Video; playback: P
   return (
     <View pointerEvents="box-none" className="absolute inset-0 items-center justify-center p-4">
       {failed ? (
-        <View role="alert" className="items-center gap-3 rounded-card bg-black/75 px-6 py-5">
-          <Icon
-            name={isOnline ? 'videocam-off-outline' : 'cloud-offline-outline'}
-            size={28}
+        <View
+          role="alert"
+          className="max-w-full flex-row items-center gap-3 rounded-full bg-black/80 py-2 pl-5 pr-2"
+        >
+          <Text
+            variant="small"
             tone="white"
-          />
-          <Text tone="white" weight="semibold" className="text-center">
+            weight="semibold"
+            maxFontSizeMultiplier={1.4}
+            className="shrink"
+          >
             {isOnline ? "This video couldn't be played." : 'Videos need a connection.'}
           </Text>
           <Button label="Retry" icon="refresh" size="sm" onPress={() => playback.reload()} />

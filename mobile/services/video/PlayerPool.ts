@@ -6,6 +6,7 @@ import { Playback } from './Playback';
 
 /** A card that played longer than this under the finger starts over, so no opening word is lost. */
 const LONGEST_PREVIEW_MS = 500;
+const LONGEST_FLICK_MS = 1000;
 
 export interface PoolSettings {
   videos: readonly Video[];
@@ -31,6 +32,8 @@ export class PlayerPool {
   private page = 0;
   private heading = 0;
   private headingSinceMs = 0;
+  private arrivedAtMs = 0;
+  private flickingUntilMs = 0;
   private moving = false;
   private isScheduling = false;
 
@@ -64,6 +67,12 @@ export class PlayerPool {
       if (arriving.state.failed) arriving.reload();
       else if (wasPreviewedLong) arriving.seek(0);
     }
+    if (page !== this.page) {
+      const now = Date.now();
+      const wasFlick = page > this.page && now - this.arrivedAtMs < LONGEST_FLICK_MS;
+      this.flickingUntilMs = wasFlick ? now + LONGEST_FLICK_MS : 0;
+      this.arrivedAtMs = now;
+    }
     this.page = page;
     this.headTo(page);
   }
@@ -81,7 +90,8 @@ export class PlayerPool {
     const { videos, visible, paused, muted, rate } = this.settings;
     const { page, heading, moving } = this;
     const quality = qualityFor(useLink.getState().samples);
-    const feed = { videos, page, heading, moving, visible, quality };
+    const flicking = Date.now() < this.flickingUntilMs;
+    const feed = { videos, page, heading, moving, flicking, visible, quality };
     for (const near of [page, page + 1, page - 1]) {
       const playback = this.playbackAt(near);
       const video = videos[near];

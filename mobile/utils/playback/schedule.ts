@@ -36,6 +36,8 @@ export interface FeedState {
   /** The page that a drag in progress would land on; otherwise `page`. */
   heading: number;
   moving: boolean;
+  /** The viewer is skimming, and will most likely leave this card within a second too. */
+  flicking: boolean;
   /** False on another screen, in the background and behind the lock. */
   visible: boolean;
   quality: Quality;
@@ -77,9 +79,10 @@ export function stepFor(
 
   const watched = playerAt(feed.heading);
   const isNext = page > feed.page;
-  const hasTurn =
-    canShareLink(watched, feed.videos[feed.heading]) &&
-    (isNext || isPrepared(playerAt(feed.page + 1), feed.videos[feed.page + 1]));
+  const isLinkFree = canShareLink(watched, feed.videos[feed.heading]);
+  const hasTurn = isNext
+    ? isLinkFree || (feed.flicking && !watched.stalled)
+    : isLinkFree && isPrepared(playerAt(feed.page + 1), feed.videos[feed.page + 1]);
 
   if (!isHeld) return hasTurn ? 'load' : 'unload';
   // It may be partly on screen, where a reload would flicker.
