@@ -41,7 +41,11 @@ export function useComments(id: string): Comments {
     const isUnloaded = (comment: Comment) =>
       last ? hasNextPage && inThreadOrder(comment, last) > 0 : isPending;
     const unsent = outbox.filter(({ input }) => input.params.id === id);
-    return commentRows([...items, ...justSent.filter(isUnloaded)], unsent);
+    return commentRows(
+      [...items, ...justSent.filter(isUnloaded)],
+      unsent,
+      hasNextPage ? last : undefined,
+    );
   }, [id, items, hasNextPage, isPending, justSent, outbox]);
 
   function send(text: string, parentId?: string) {

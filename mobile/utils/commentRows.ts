@@ -8,13 +8,22 @@ export type CommentRow = { id: string; isReply: boolean } & (
   | { kind: 'unsent'; entry: UnsentComment }
   /** Stands in for a deleted or hidden comment whose replies remain. */
   | { kind: 'gone' }
+  /** Stands in for the pages that are not loaded. */
+  | { kind: 'more' }
 );
 
 export const inThreadOrder = (a: Comment, b: Comment): number =>
   a.thread - b.thread || a.position - b.position;
 
-/** The thread as drawn. An unsent comment stands where it will once it is delivered. */
-export function commentRows(comments: Comment[], unsent: UnsentComment[]): CommentRow[] {
+/**
+ * The thread as drawn. An unsent comment stands where it will once it is delivered. `cutAfter` is
+ * the last loaded comment, when more follow it.
+ */
+export function commentRows(
+  comments: Comment[],
+  unsent: UnsentComment[],
+  cutAfter?: Comment,
+): CommentRow[] {
   const byId = new Map(comments.map((comment) => [comment.id, comment]));
   const delivered = new Set(comments.map(({ clientId }) => clientId));
   const threads = new Map<number, CommentRow[]>();
@@ -27,6 +36,7 @@ export function commentRows(comments: Comment[], unsent: UnsentComment[]): Comme
       rows.push({ kind: 'gone', id: `gone-${thread}`, isReply: false });
     }
     rows.push({ kind: 'sent', id: comment.clientId ?? comment.id, isReply, comment });
+    if (comment.id === cutAfter?.id) rows.push({ kind: 'more', id: 'more', isReply: false });
     threads.set(thread, rows);
   }
 

@@ -61,7 +61,7 @@ export function UnsentItem({ entry, isReply }: { entry: UnsentComment; isReply: 
 }
 
 interface CommentItemProps {
-  row: CommentRow;
+  row: Exclude<CommentRow, { kind: 'more' }>;
   onMenu: (comment: Comment) => void;
   /** Left out for someone who may only read. */
   onReply?: (comment: Comment) => void;

@@ -80,7 +80,7 @@ export function MediaCarousel({ media, startupName, ...presses }: MediaCarouselP
       </ScrollView>
       {media.length > 1 && (
         <Tap
-          aria-label={`${current + 1} of ${media.length}, show the next`}
+          aria-label={`${current + 1}/${media.length}, show the next`}
           onPress={() =>
             scroller.current?.scrollTo({ x: ((current + 1) % media.length) * width, animated })
           }

@@ -6,7 +6,7 @@ import { ScrollView, type TextInput } from 'react-native';
 import { OfflineBanner } from '@/components/data/OfflineBanner';
 import { PagedList } from '@/components/data/PagedList';
 import { QueryState } from '@/components/data/QueryState';
-import { EmptyState, Header, Screen, SkeletonRows, Text } from '@/components/ui';
+import { Button, EmptyState, Header, Screen, SkeletonRows, Text } from '@/components/ui';
 import { useComments } from '@/hooks/useComments';
 import { useDraft } from '@/hooks/useDraft';
 import { useUpdate } from '@/hooks/useUpdates';
@@ -104,9 +104,22 @@ function UpdateDetail({ id }: { id: string }) {
             </Text>
           </>
         }
-        renderItem={({ item }) => (
-          <CommentItem row={item} onMenu={openMenu} onReply={mayComment ? reply : undefined} />
-        )}
+        renderItem={({ item }) =>
+          item.kind === 'more' ? (
+            <Button
+              label="Show more comments"
+              variant="secondary"
+              size="sm"
+              loading={comments.query.isFetchingNextPage}
+              onPress={() => void comments.query.fetchNextPage()}
+              className="mx-4 my-2"
+            />
+          ) : (
+            <CommentItem row={item} onMenu={openMenu} onReply={mayComment ? reply : undefined} />
+          )
+        }
+        // Pages that loaded by themselves would push a comment just written out of sight.
+        onEndReached={null}
         skeleton={<SkeletonRows count={2} />}
         empty={
           <Text variant="small" tone="muted" className="px-4 pb-6">
