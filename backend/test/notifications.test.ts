@@ -43,14 +43,12 @@ test('a fan-out skips the sender, blockers, suspended accounts and strangers', a
     .values(
       [follower, blocker, suspended].map(({ id }) => ({ userId: id, startupId: startup.id })),
     );
-  await server.ctx.db
-    .insert(blocks)
-    .values({
-      blockerId: blocker.id,
-      blockedId: founder.id,
-      origin: 'update',
-      originId: startup.id,
-    });
+  await server.ctx.db.insert(blocks).values({
+    blockerId: blocker.id,
+    blockedId: founder.id,
+    origin: 'update',
+    originId: startup.id,
+  });
 
   const fromFounder = { kind: 'newUpdate', senderId: founder.id, audienceId: startup.id };
   expect(await recipientsOf({ ...fromFounder, audience: 'followers' })).toEqual([follower.id]);

@@ -29,11 +29,15 @@ export const sendForApproval: Handler<'sendForApproval'> = ({ ctx, viewer, param
 export const setFeatured: Handler<'setFeatured'> = ({ ctx, viewer, params, body }) =>
   standing.setFeatured(ctx, viewer, params.id, body);
 
-export const suspend: Handler<'suspendStartup'> = ({ ctx, viewer, params, body }) =>
-  standing.suspendStartup(ctx, viewer, params.id, body.reason);
+export const suspend: Handler<'suspendStartup'> = async ({ ctx, viewer, params, body }) => {
+  await standing.suspendStartup(ctx, viewer, params.id, body.reason);
+  await standing.announceStanding(ctx, params.id);
+};
 
-export const restore: Handler<'restoreStartup'> = ({ ctx, viewer, params }) =>
-  standing.restoreStartup(ctx, viewer, params.id);
+export const restore: Handler<'restoreStartup'> = async ({ ctx, viewer, params }) => {
+  await standing.restoreStartup(ctx, viewer, params.id);
+  await standing.announceStanding(ctx, params.id);
+};
 
 export const getOwn: Handler<'getOwnStartup'> = async ({ ctx, viewer }) =>
   ownStartupView(ctx, await approval.getOwnStartup(ctx, viewer));

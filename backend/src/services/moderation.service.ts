@@ -7,9 +7,10 @@ import { inTransaction } from '../db/transaction';
 import { rooms } from '../socket/realtime';
 import { mapPage, newerThanCursor, PAGE_SIZE, readTimeCursor, toPage } from '../utils/paging';
 import { found, Refusal } from '../utils/refusal';
+import { announceChanged } from './conversation-events.service';
 import type { Viewer } from './session.service';
 import { logStaffAction } from './staff-log.service';
-import { suspendStartup } from './standing.service';
+import { announceStanding, suspendStartup } from './standing.service';
 import { suspendUser } from './suspension.service';
 
 const { reports } = t;
@@ -107,6 +108,14 @@ export async function removeReported(
     eq(reports.targetType, report.targetType),
   );
   await ctx.db.update(reports).set({ state: 'actioned' }).where(and(isOpen, sameTarget));
+  if (report.targetType === 'startup') await announceStanding(ctx, report.targetId);
+  if (report.targetType === 'message') {
+    const thread = ctx.db
+      .select({ id: t.messages.conversationId })
+      .from(t.messages)
+      .where(eq(t.messages.id, report.targetId));
+    await announceChanged(ctx, inArray(t.conversations.id, thread));
+  }
   if (report.authorId) ctx.realtime.emit([rooms.user(report.authorId)], 'notice:new', {});
 }
 

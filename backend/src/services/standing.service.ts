@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import { applications, conversations, startups } from '../db/schema';
 import { enqueue } from '../jobs/enqueue';
 import { Refusal } from '../utils/refusal';
+import { announceChanged } from './conversation-events.service';
 import { invite } from './invitation.service';
 import type { Viewer } from './session.service';
 import { logStaffAction } from './staff-log.service';
@@ -68,3 +69,7 @@ export const restoreStartup = (ctx: Context, staff: Viewer, startupId: string): 
     await takeStep(ctx, startup, step, { suspensionReason: null });
     await logStaffAction(ctx, staff, { action: 'restore_startup', subjectId: startupId });
   });
+
+/** Open threads turn read-only or writable with their startup. Call it after the commit. */
+export const announceStanding = (ctx: Context, startupId: string): Promise<void> =>
+  announceChanged(ctx, eq(conversations.startupId, startupId));
