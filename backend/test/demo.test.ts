@@ -4,9 +4,8 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../demo/accounts';
 import { seedDemo } from '../demo/seed';
-import { PHOTO_FILE } from '../src/adapters/photo';
-import { VIDEO_FILES } from '../src/adapters/transcoder';
 import { media, startups } from '../src/db/schema';
+import { PHOTO_FILE, VIDEO_FILES } from '../src/utils/media-files';
 import { useServer } from './support/server';
 
 const server = useServer();
