@@ -6,6 +6,8 @@ export function findLayoutFaults() {
     'button, a, input, textarea, [role=button], [role=link], [role=tab], [role=switch], [role=radio], [role=checkbox]';
   const faults = new Set<string>();
   const dialog = [...document.querySelectorAll('[role=dialog], [role=alertdialog]')].at(-1);
+  // A phone's browser zooms out to fit what overflows, which makes `innerWidth` grow with it.
+  const { clientWidth, clientHeight, scrollWidth } = document.documentElement;
   const root = dialog ?? document.body;
 
   const isShown = (element: Element) =>
@@ -30,7 +32,7 @@ export function findLayoutFaults() {
       const holdsItsContent = style.overflow !== 'visible' || around.matches(CONTROLS);
       if (holdsItsContent && sticksOut(around.getBoundingClientRect())) return true;
     }
-    return sticksOut(new DOMRect(0, 0, innerWidth, innerHeight));
+    return sticksOut(new DOMRect(0, 0, clientWidth, clientHeight));
   }
 
   function checkText(node: Text, element: Element) {
@@ -53,7 +55,7 @@ export function findLayoutFaults() {
     }
   }
 
-  if (document.documentElement.scrollWidth > innerWidth) faults.add('The page scrolls sideways');
+  if (scrollWidth > clientWidth) faults.add('The page scrolls sideways');
 
   for (const element of [...root.querySelectorAll('*')].filter(isShown)) {
     const box = element.getBoundingClientRect();

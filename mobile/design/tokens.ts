@@ -25,6 +25,9 @@ export const typeScale = {
   detail: [12, 16],
 } as const;
 
+/** How far text follows the phone's text size. What is large already, or never scrolls, grows less. */
+export const textScaleLimits = { content: 2, title: 1.6, pinned: 1.4, tabs: 1.2 } as const;
+
 export const radii = { control: 14, card: 20, sheet: 24 } as const;
 
 export const sizes = { touch: 44, button: 48, gutter: 16, tabBar: 68, column: 680 } as const;

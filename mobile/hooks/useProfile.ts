@@ -19,8 +19,6 @@ export interface Profile {
   query: UseQueryResult<StartupProfile>;
   /** The profile, or until it arrives the Discover card that led here. */
   card: StartupCard | undefined;
-  /** It was suspended, or the link was never right. */
-  isGone: boolean;
 }
 
 export function useProfile(id: string): Profile {
@@ -34,7 +32,7 @@ export function useProfile(id: string): Profile {
     markListsStale();
   }, [id, isGone]);
 
-  return { query, card: isGone ? undefined : card, isGone };
+  return { query, card: isGone ? undefined : card };
 }
 
 /** A followed startup's updates count as new until its profile is next opened. */

@@ -28,7 +28,6 @@ interface OneUpdate {
   query: UseQueryResult<Update>;
   /** What a list already holds, until the server answers. */
   update: Update | undefined;
-  isGone: boolean;
 }
 
 export function useUpdate(id: string): OneUpdate {
@@ -42,7 +41,7 @@ export function useUpdate(id: string): OneUpdate {
     else if (data) patchListedUpdate(id, () => data);
   }, [id, data, isGone]);
 
-  return { query, update: isGone ? undefined : (data ?? findListedUpdate(id)), isGone };
+  return { query, update: isGone ? undefined : (data ?? findListedUpdate(id)) };
 }
 
 /** The update as it will be once the outbox is sent. What the server refuses drops out again. */

@@ -1,6 +1,6 @@
 import { WORDING } from '@founder-video/contract';
 import { View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { Icon, Pinned, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 export function OfflineBanner() {
@@ -9,9 +9,11 @@ export function OfflineBanner() {
   return (
     <View role="alert" className="flex-row items-center justify-center gap-2 bg-soft px-4 py-2">
       <Icon name="cloud-offline-outline" size={16} tone="secondary" />
-      <Text variant="small" weight="semibold" tone="secondary" className="shrink">
-        {WORDING.offline}
-      </Text>
+      <Pinned>
+        <Text variant="small" weight="semibold" tone="secondary" className="shrink">
+          {WORDING.offline}
+        </Text>
+      </Pinned>
     </View>
   );
 }

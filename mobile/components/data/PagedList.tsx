@@ -1,11 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { RefreshControl, View } from 'react-native';
-import { Button, Spinner, Text } from '@/components/ui';
+import { RefreshControl } from 'react-native';
 import { useColors } from '@/design/theme';
 import type { PagedQuery } from '@/hooks/useRouteQuery';
-import { messageOf } from '@/services/apiError';
+import { loadNextPage, NextPageState } from './NextPage';
 import { QueryState } from './QueryState';
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
@@ -22,32 +21,6 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
 type Rows<Item> = { query: PagedQuery<Item> } | { items: readonly Item[] };
 
 const idOf = (item: unknown) => (item as { id: string }).id;
-
-export async function loadNextPage(query: PagedQuery<unknown>): Promise<void> {
-  // Asking for a page during a refetch would cancel the refetch, so it is awaited first.
-  if (!query.hasNextPage) return;
-  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-  await query.fetchNextPage({ cancelRefetch: false });
-}
-
-export function NextPageState({ query }: { query: PagedQuery<unknown> }) {
-  if (query.isFetchingNextPage) {
-    return (
-      <View className="items-center p-4">
-        <Spinner />
-      </View>
-    );
-  }
-  if (!query.isFetchNextPageError) return null;
-  return (
-    <View className="items-center gap-2 p-4">
-      <Text variant="small" tone="muted" className="text-center">
-        {messageOf(query.error)}
-      </Text>
-      <Button label="Retry" variant="secondary" size="sm" onPress={() => query.fetchNextPage()} />
-    </View>
-  );
-}
 
 /** A paged route as a list. Its header stays while the rows load, fail or are empty. */
 export function PagedList<Item>({

@@ -1,8 +1,7 @@
 import { commentTextSchema, LIMITS } from '@founder-video/contract';
 import type { Ref } from 'react';
 import { View, type TextInput } from 'react-native';
-import { Icon, IconButton, Text } from '@/components/ui';
-import { SendBar } from '@/components/ui/SendBar';
+import { Icon, IconButton, SendBar, Text } from '@/components/ui';
 import { useDraft } from '@/hooks/useDraft';
 import { useUser } from '@/store/session';
 

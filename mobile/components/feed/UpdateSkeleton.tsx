@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { Skeleton } from '@/components/ui';
+import { Skeleton, SkeletonGroup } from '@/components/ui';
 
 export function UpdateSkeleton() {
   return (
-    <View accessible role="progressbar" aria-label="Loading" className="gap-3 p-4">
+    <SkeletonGroup className="gap-3 p-4">
       <View className="flex-row items-center gap-3">
         <Skeleton className="size-10 rounded-full" />
         <Skeleton className="h-4 w-2/5" />
@@ -11,6 +11,6 @@ export function UpdateSkeleton() {
       <Skeleton className="h-4" />
       <Skeleton className="h-4 w-4/5" />
       <Skeleton className="h-52 rounded-control" />
-    </View>
+    </SkeletonGroup>
   );
 }

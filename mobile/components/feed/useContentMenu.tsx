@@ -1,8 +1,7 @@
 import type { Comment, ReportSubject, Update } from '@founder-video/contract';
 import { useState, type ReactNode } from 'react';
 import { ReportSheet } from '@/components/safety/ReportSheet';
-import { ActionSheet } from '@/components/ui';
-import type { SheetAction } from '@/components/ui/ActionSheet';
+import { ActionSheet, type SheetAction } from '@/components/ui';
 import { useBlock } from '@/hooks/useBlocks';
 import { useDeleteUpdate } from '@/hooks/useUpdates';
 import { useUser } from '@/store/session';

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { LevelBadge, levelLabel } from '@/components/stance/LevelBadge';
 import { Stars, starsLabel } from '@/components/stance/Stars';
-import { Badge, Icon, IconButton, Skeleton, Tap, Text } from '@/components/ui';
+import { Badge, Icon, IconButton, Tap, Text } from '@/components/ui';
 import { Poster } from '@/components/video/Poster';
 import { useStance } from '@/hooks/useStance';
 import { shortDate } from '@/utils/dates';
@@ -61,18 +61,23 @@ export const InterestRow = memo(function InterestRow({ row, list, onEdit }: Inte
         </View>
         <View className="flex-1 gap-1">
           <View>
-            <View className="flex-row items-center gap-2">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
               <Text
                 weight="bold"
                 tone={startup.available ? 'ink' : 'muted'}
-                numberOfLines={1}
-                className="flex-1"
+                numberOfLines={2}
+                className="max-w-full"
               >
                 {startup.name}
               </Text>
               {stars !== null && <Stars stars={stars} />}
             </View>
-            <Text variant="detail" tone="muted" numberOfLines={1} className="text-[13px] leading-5">
+            <Text
+              variant="detail"
+              tone="muted"
+              numberOfLines={2}
+              className="text-[13px] leading-[18px]"
+            >
               {tagline}
             </Text>
           </View>
@@ -114,20 +119,3 @@ export const InterestRow = memo(function InterestRow({ row, list, onEdit }: Inte
     </View>
   );
 });
-
-export function InterestRowsSkeleton() {
-  return (
-    <View accessible role="progressbar" aria-label="Loading" className="gap-7 px-4 py-3.5">
-      {[1, 2, 3, 4].map((row) => (
-        <View key={row} className="flex-row gap-3">
-          <Skeleton className="h-[76px] w-14 rounded-xl" />
-          <View className="flex-1 gap-2.5 pt-1">
-            <Skeleton className="h-4 w-2/5" />
-            <Skeleton className="h-3 w-4/5" />
-            <Skeleton className="h-5 w-24 rounded-full" />
-          </View>
-        </View>
-      ))}
-    </View>
-  );
-}

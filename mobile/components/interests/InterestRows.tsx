@@ -4,7 +4,8 @@ import { useCallback, type ReactElement } from 'react';
 import { PagedList } from '@/components/data/PagedList';
 import { EmptyState, type EmptyStateProps } from '@/components/ui';
 import { useInterests } from '@/hooks/useInterests';
-import { InterestRow, InterestRowsSkeleton } from './InterestRow';
+import { InterestRow } from './InterestRow';
+import { InterestRowsSkeleton } from './InterestRowsSkeleton';
 
 const action = { label: 'Discover startups', onPress: () => router.navigate('/discover') };
 

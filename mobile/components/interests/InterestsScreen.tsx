@@ -1,29 +1,16 @@
-import {
-  LIMITS,
-  type Interest,
-  type InterestList,
-  type InterestSort,
-} from '@founder-video/contract';
+import { LIMITS, type Interest, type InterestSort } from '@founder-video/contract';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { OfflineBanner } from '@/components/data/OfflineBanner';
 import { LikedUpdates } from '@/components/feed/LikedUpdates';
-import {
-  Header,
-  Icon,
-  IconButton,
-  Screen,
-  SearchBar,
-  SegmentedControl,
-  Tap,
-  Text,
-} from '@/components/ui';
+import { Header, IconButton, Screen, SearchBar, SegmentedControl } from '@/components/ui';
 import { useSavedLists } from '@/hooks/useInterests';
 import { useLikedUpdates } from '@/hooks/useUpdates';
 import { EditSheet } from './EditSheet';
 import { InterestRows } from './InterestRows';
-import { SORTS, SortSheet } from './SortSheet';
+import { ListCaption } from './ListCaption';
+import { SortSheet } from './SortSheet';
 
 const TYPING_PAUSE_MS = 200;
 
@@ -35,46 +22,11 @@ const SEGMENTS = [
 ] as const;
 type Segment = (typeof SEGMENTS)[number]['value'];
 
-/** Says what the date on each row is the date of. */
-const BY_DATE: Record<InterestList, string> = {
-  following: 'By date followed',
-  rated: 'By date rated',
-  funding: 'By date of your last change',
-  noted: 'By date written',
-  all: 'Newest first',
-};
-
-const SCOPES: Partial<Record<InterestList, string>> = { noted: 'Your notes', all: 'All interests' };
-
-const captionOf = (list: InterestList, sort: InterestSort) =>
-  [SCOPES[list], sort === 'date' ? BY_DATE[list] : SORTS[sort].detail].filter(Boolean).join(' · ');
-
+/** Keeps every segment on the phone, so that one never opened is still there offline. */
 function SavedLists() {
   useSavedLists();
   useLikedUpdates();
   return null;
-}
-
-function ListCaption({ caption, onOpenNotes }: { caption: string; onOpenNotes?: () => void }) {
-  return (
-    <View className="-mb-2 min-h-11 flex-row items-center justify-between gap-3 px-4">
-      <Text variant="detail" tone="muted" className="shrink">
-        {caption}
-      </Text>
-      {onOpenNotes && (
-        <Tap
-          aria-label="Your notes"
-          onPress={onOpenNotes}
-          className="min-h-11 flex-row items-center gap-1"
-        >
-          <Icon name="create-outline" size={15} tone="accent" />
-          <Text variant="detail" weight="semibold" tone="accent" className="text-[13px]">
-            Your notes
-          </Text>
-        </Tap>
-      )}
-    </View>
-  );
 }
 
 export function InterestsScreen() {
@@ -100,14 +52,8 @@ export function InterestsScreen() {
       header={
         <Header
           title="My interests"
-          subtitle={
-            <View className="flex-row items-center gap-1">
-              <Icon name="lock-closed" size={11} tone="muted" />
-              <Text variant="detail" tone="muted">
-                Private to you
-              </Text>
-            </View>
-          }
+          subtitle="Private to you"
+          subtitleIcon="lock-closed"
           actions={
             <>
               <IconButton
@@ -158,7 +104,8 @@ export function InterestsScreen() {
           onEdit={edit}
           heading={
             <ListCaption
-              caption={captionOf(list, sort)}
+              list={list}
+              sort={sort}
               onOpenNotes={search ? undefined : () => setSearch({ text: '', autoFocus: false })}
             />
           }

@@ -1,7 +1,6 @@
 import { LIMITS, type Thread } from '@founder-video/contract';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui';
-import { SendBar } from '@/components/ui/SendBar';
+import { IconButton, SendBar } from '@/components/ui';
 import { useComposing } from '@/hooks/useMessageDraft';
 import { QuoteBlock } from './QuoteBlock';
 

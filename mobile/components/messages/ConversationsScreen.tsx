@@ -1,9 +1,8 @@
 import { anonymousLabel, PLATFORM_TEAM, type Conversation } from '@founder-video/contract';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { OfflineBanner } from '@/components/data/OfflineBanner';
 import { PagedList } from '@/components/data/PagedList';
-import { EmptyState, Header, Icon, Screen, Text } from '@/components/ui';
+import { EmptyState, Header, Screen, Text } from '@/components/ui';
 import { findKnownStartup, useConversationList, useTeamChat } from '@/hooks/useConversations';
 import { useAddressOf, useUnsentMessages } from '@/hooks/useMessageDraft';
 import { useUser } from '@/store/session';
@@ -13,19 +12,22 @@ const LOOKS = {
   investor: {
     title: 'Messages',
     subtitle: 'Anonymous until you reveal your name',
+    icon: 'eye-off',
     empty: 'No conversations yet',
   },
   founder: {
     title: 'Messages',
     subtitle: 'Shared with your co-founders',
+    icon: 'people',
     empty: 'No investor has written yet',
   },
   staff: {
     title: 'Founder inbox',
     subtitle: 'Shared by the platform team',
+    icon: 'people',
     empty: 'No founders yet',
   },
-};
+} as const;
 
 function ListedRow({ conversation }: { conversation: Conversation }) {
   const href = `/conversations/${conversation.id}` as const;
@@ -104,17 +106,10 @@ export function ConversationsScreen() {
   const listed = conversations.items.flatMap(({ id, startupId }) => [id, startupId]);
   const Rows = role === 'founder' ? FounderRows : UnlistedRows;
 
-  const subtitle = (
-    <View className="flex-row items-center gap-1">
-      <Icon name={role === 'investor' ? 'eye-off' : 'people'} size={12} tone="muted" />
-      <Text variant="detail" tone="muted" className="shrink">
-        {LOOKS[role].subtitle}
-      </Text>
-    </View>
-  );
+  const { title, subtitle, icon } = LOOKS[role];
 
   return (
-    <Screen tab header={<Header title={LOOKS[role].title} subtitle={subtitle} />}>
+    <Screen tab header={<Header title={title} subtitle={subtitle} subtitleIcon={icon} />}>
       <OfflineBanner />
       <PagedList
         query={conversations}

@@ -1,7 +1,7 @@
 import type { Message, Thread } from '@founder-video/contract';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, ScrollView, View, type ListRenderItemInfo } from 'react-native';
-import { loadNextPage, NextPageState } from '@/components/data/PagedList';
+import { loadNextPage, NextPageState } from '@/components/data/NextPage';
 import { QueryState } from '@/components/data/QueryState';
 import { Button, IconButton } from '@/components/ui';
 import { useMessages, useReadReceipts } from '@/hooks/useMessages';

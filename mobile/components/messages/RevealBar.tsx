@@ -1,15 +1,11 @@
 import type { Thread } from '@founder-video/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Icon, Tap, Text } from '@/components/ui';
-import { SwitchTrack } from '@/components/ui/SwitchTrack';
+import { Icon, Pinned, SwitchTrack, Tap, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useHideName } from '@/hooks/useReveal';
 import { toast } from '@/store/overlay';
 import { RevealSheet } from './RevealSheet';
-
-/** The bar never scrolls away, so it has to leave room for messages above the keyboard. */
-const MAX_TEXT_SCALE = 1.4;
 
 interface RevealBarProps {
   thread: Thread;
@@ -32,7 +28,7 @@ export function RevealBar({ thread, isConfirmed }: RevealBarProps) {
 
   const caveat = isConfirmed ? '' : ', unless you revealed your name earlier';
   return (
-    <>
+    <Pinned>
       <Tap
         role="switch"
         aria-label="Reveal my name"
@@ -44,12 +40,12 @@ export function RevealBar({ thread, isConfirmed }: RevealBarProps) {
       >
         <Icon name={nameRevealed ? 'eye' : 'eye-off-outline'} tone="accent" />
         <View className="flex-1 pl-2.5 pr-1">
-          <Text variant="small" weight="semibold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          <Text variant="small" weight="semibold">
             Reveal my name
           </Text>
-          <Text variant="detail" tone="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          <Text variant="detail" tone="muted">
             Founders see you as{' '}
-            <Text variant="detail" weight="bold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            <Text variant="detail" weight="bold">
               {thread.investorLabel}
             </Text>
             {caveat}
@@ -65,6 +61,6 @@ export function RevealBar({ thread, isConfirmed }: RevealBarProps) {
           onClose={() => setIsAsking(false)}
         />
       )}
-    </>
+    </Pinned>
   );
 }

@@ -1,8 +1,7 @@
-import { LIMITS } from '@founder-video/contract';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { Avatar, Button, FormField, Icon, Sheet, SubmitButton, Text } from '@/components/ui';
-import type { IconName } from '@/components/ui';
+import { DisplayNameField } from '@/components/settings/DisplayNameField';
+import { Avatar, Button, Icon, Sheet, SubmitButton, Text, type IconName } from '@/components/ui';
 import { useRevealForm } from '@/hooks/useReveal';
 import { useUser } from '@/store/session';
 
@@ -48,15 +47,7 @@ export function RevealSheet({ conversationId, startupName, visible, onClose }: R
           </Text>
         </View>
       ) : (
-        <FormField
-          control={form.control}
-          name="displayName"
-          label="Display name"
-          limit={LIMITS.displayName}
-          autoComplete="name"
-          autoCapitalize="words"
-          returnKeyType="done"
-        />
+        <DisplayNameField form={form} />
       )}
       {CONSEQUENCES.map(([icon, text]) => (
         <View key={icon} className="flex-row items-center gap-3 px-1">

@@ -11,14 +11,17 @@ import { Bubble } from './Bubble';
 import { ThreadSkeleton } from './ThreadSkeleton';
 import { ThreadView } from './ThreadView';
 
+const GONE = {
+  title: 'This conversation is not available',
+  message: 'It has ended, or the link is not complete.',
+};
+
 function LoadedThread({ query, id }: { query: UseQueryResult<Conversation>; id?: string }) {
   const unsent = useUnsentMessages().filter(({ input }) => input.params.id === id);
   if (query.data) return <ThreadView thread={query.data} />;
   return (
     <Screen scroll padded={false} header={<Header back title="Conversation" />}>
-      <QueryState query={query} skeleton={<ThreadSkeleton />}>
-        {() => null}
-      </QueryState>
+      <QueryState query={query} skeleton={<ThreadSkeleton />} gone={GONE} />
       {/* What was written to a conversation that is gone can still be copied and discarded. */}
       {threadRows([], unsent)
         .reverse()

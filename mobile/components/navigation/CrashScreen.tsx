@@ -4,7 +4,7 @@ import { ErrorState, Screen } from '@/components/ui';
 /** Takes the place of a screen that threw, or whose code could not be loaded. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   return (
-    <Screen>
+    <Screen scroll padded={false}>
       <ErrorState message="This screen could not be shown." onRetry={() => void retry()} />
     </Screen>
   );

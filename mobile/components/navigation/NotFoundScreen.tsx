@@ -3,7 +3,7 @@ import { EmptyState, Screen } from '@/components/ui';
 
 export function NotFoundScreen() {
   return (
-    <Screen>
+    <Screen scroll padded={false}>
       <EmptyState
         icon="compass-outline"
         title="Nothing here"

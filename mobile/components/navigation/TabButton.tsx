@@ -1,5 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 import { Icon, Tap, Text } from '@/components/ui';
+import { textScaleLimits } from '@/design/tokens';
 import type { TabName } from '@/utils/roleRoutes';
 
 const TABS = {
@@ -14,9 +15,6 @@ const TABS = {
   reports: { label: 'Reports', icon: 'flag' },
   inbox: { label: 'Inbox', icon: 'file-tray-full' },
 } as const satisfies Record<TabName, { label: string; icon: string }>;
-
-/** The bar has a fixed height, as the platforms' own do, so its text barely grows. */
-const MAX_TEXT_SCALE = 1.2;
 
 interface TabButtonProps {
   name: TabName;
@@ -36,7 +34,7 @@ export function TabButton({ name, selected, badge = 0, onPress }: TabButtonProps
       aria-selected={selected}
       aria-label={badge > 0 ? `${label}, ${count} new` : label}
       onPress={onPress}
-      className="flex-1 items-center justify-center gap-1"
+      className="flex-1 items-center justify-center gap-1 px-px"
     >
       <Icon name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />
       <Text
@@ -46,7 +44,7 @@ export function TabButton({ name, selected, badge = 0, onPress }: TabButtonProps
         numberOfLines={1}
         adjustsFontSizeToFit
         className={isNarrow ? 'text-[10px] leading-4' : 'text-[11px] leading-4'}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        maxFontSizeMultiplier={textScaleLimits.tabs}
       >
         {label}
       </Text>

@@ -1,49 +1,24 @@
-import type { StartupCard, StartupProfile } from '@founder-video/contract';
+import type { StartupCard } from '@founder-video/contract';
 import { router } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/data/OfflineBanner';
 import { QueryState } from '@/components/data/QueryState';
-import { StartupUpdates } from '@/components/feed/StartupUpdates';
 import { ReportSheet } from '@/components/safety/ReportSheet';
 import { FollowButton } from '@/components/stance/FollowButton';
 import { FundInterestSheet } from '@/components/stance/FundInterestSheet';
-import { Button, Icon, Text } from '@/components/ui';
+import { Button, Pinned } from '@/components/ui';
 import { useMarkUpdatesSeen, type Profile } from '@/hooks/useProfile';
 import { absoluteUrl } from '@/services/serverAddress';
 import { shareLink } from '@/services/shareLink';
 import { useUser } from '@/store/session';
-import { longDate, toDate } from '@/utils/dates';
 import { PrivateCard } from './PrivateCard';
 import { ProfileBody } from './ProfileBody';
 import { ProfileIntro } from './ProfileIntro';
+import { liveSectionsOf } from './profileSections';
 import { SectionsSkeleton } from './ProfileSkeleton';
 import type { TopBarAction } from './ProfileTopBar';
-import { sectionsOf, type ProfileSection } from './Section';
-
-function ApprovalDate({ approvedAt }: { approvedAt: string }) {
-  return (
-    <View className="mt-4 flex-row items-center gap-2">
-      <Icon name="document-text-outline" size={14} tone="muted" />
-      <Text variant="detail" tone="muted" className="flex-1">
-        {`The founders approved this profile on ${longDate(approvedAt)}.`}
-      </Text>
-    </View>
-  );
-}
-
-/** The date closes the part that the founders approved. Their updates follow it. */
-function liveSectionsOf(profile: StartupProfile): ProfileSection[] {
-  const approved = sectionsOf(profile, toDate(profile.approvedAt));
-  const footnote = <ApprovalDate approvedAt={profile.approvedAt} />;
-  return [
-    ...approved.map((section) =>
-      section === approved.at(-1) ? { ...section, footnote } : section,
-    ),
-    { title: 'Updates', body: <StartupUpdates startupId={profile.id} /> },
-  ];
-}
 
 /** The top of the page needs only the card, so it is there before the profile has arrived. */
 export function LiveProfile({ card, query }: { card: StartupCard; query: Profile['query'] }) {
@@ -97,27 +72,25 @@ export function LiveProfile({ card, query }: { card: StartupCard; query: Profile
           }
           sections={sections}
           onAsk={isInvestor ? message : undefined}
-          ending={
-            <QueryState query={query} skeleton={<SectionsSkeleton />}>
-              {() => null}
-            </QueryState>
-          }
+          ending={<QueryState query={query} skeleton={<SectionsSkeleton />} />}
         />
         <OfflineBanner />
         {isInvestor && (
-          <View className="flex-row flex-wrap gap-2 border-t border-line px-4 py-3">
-            <Button
-              label="Message founders"
-              variant="secondary"
-              className="grow px-2"
-              onPress={() => message()}
-            />
-            <Button
-              label="I'd fund this"
-              className="grow-[3] px-2"
-              onPress={() => setSheet('interest')}
-            />
-          </View>
+          <Pinned>
+            <View className="flex-row flex-wrap gap-2 border-t border-line px-4 py-3">
+              <Button
+                label="Message founders"
+                variant="secondary"
+                className="grow px-2"
+                onPress={() => message()}
+              />
+              <Button
+                label="I'd fund this"
+                className="grow-[3] px-2"
+                onPress={() => setSheet('interest')}
+              />
+            </View>
+          </Pinned>
         )}
       </View>
       <FundInterestSheet startup={card} visible={sheet === 'interest'} onClose={closeSheet} />

@@ -5,7 +5,8 @@ import { InlineVideo } from '@/components/video/InlineVideo';
 import { sizes } from '@/design/tokens';
 import { videoOfPitch } from '@/utils/playback/video';
 
-export const HERO_HEIGHT = 232;
+const TALLEST_BANNER = 232;
+const BANNER_SHAPE = 0.6;
 const MOST_OF_SCREEN = 0.72;
 
 interface PitchHeroProps {
@@ -20,13 +21,14 @@ export function PitchHero({ name, pitch, captions, topInset }: PitchHeroProps) {
   const [isPlaying, setIsPlaying] = useState(false);
   const screen = useWindowDimensions();
   const ownHeight = (Math.min(screen.width, sizes.column) * pitch.height) / pitch.width;
+  const bannerHeight = Math.min(TALLEST_BANNER, screen.width * BANNER_SHAPE);
   const playingHeight = isPlaying ? Math.min(ownHeight, screen.height * MOST_OF_SCREEN) : 0;
   return (
     <InlineVideo
       video={videoOfPitch(pitch)}
       label={`${name}'s pitch`}
       captions={captions}
-      style={{ height: Math.max(HERO_HEIGHT + topInset, playingHeight) }}
+      style={{ height: Math.max(bannerHeight + topInset, playingHeight) }}
       onInUseChange={setIsPlaying}
     />
   );

@@ -39,10 +39,12 @@ export function PrivateCard({ startup, onOpenInterest }: PrivateCardProps) {
       {stance.level !== null && (
         <Tap onPress={onOpenInterest} className={ROW}>
           <Icon name="hand-left-outline" size={18} tone="muted" />
-          <Text variant="small" tone="secondary" className="flex-1">
-            Your interest
-          </Text>
-          <LevelBadge {...stance} />
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+            <Text variant="small" tone="secondary">
+              Your interest
+            </Text>
+            <LevelBadge {...stance} />
+          </View>
         </Tap>
       )}
       <Tap

@@ -5,7 +5,8 @@ import { useSectionScroll } from '@/hooks/useSectionScroll';
 import { PitchHero } from './PitchHero';
 import type { ProfileHeading } from './ProfileIntro';
 import { ProfileTopBar, TOP_BAR_HEIGHT, type TopBarAction } from './ProfileTopBar';
-import { Section, type AskAbout, type ProfileSection } from './Section';
+import type { ProfileSection } from './profileSections';
+import { Section, type AskAbout } from './Section';
 import { SECTION_BAR_HEIGHT, SectionBar } from './SectionBar';
 
 // Scrolling redraws the body at each new section, and none of the sections changes by it.

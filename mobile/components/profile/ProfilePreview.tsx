@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ProfileBody } from './ProfileBody';
 import { ProfileIntro } from './ProfileIntro';
-import { sectionsOf } from './Section';
+import { sectionsOf } from './profileSections';
 
 interface ProfilePreviewProps {
   content: ProfileContent;

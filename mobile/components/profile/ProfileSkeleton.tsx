@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { Skeleton } from '@/components/ui';
+import { Skeleton, SkeletonGroup } from '@/components/ui';
 
 export function SectionsSkeleton() {
   return (
-    <View accessible role="progressbar" aria-label="Loading" className="gap-8 p-4">
+    <SkeletonGroup className="gap-8 p-4">
       {[1, 2].map((section) => (
         <View key={section} className="gap-3">
           <Skeleton className="h-5 w-28" />
@@ -12,13 +12,13 @@ export function SectionsSkeleton() {
           <Skeleton className="h-4 w-3/5" />
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 
 export function ProfileSkeleton() {
   return (
-    <View className="flex-1 overflow-hidden">
+    <View>
       <View className="gap-3 px-4">
         <Skeleton className="h-40 rounded-card" />
         <Skeleton className="mt-2 h-7 w-44" />

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
 import { IconButton, Text, type IconName } from '@/components/ui';
+import { textScaleLimits } from '@/design/tokens';
 import type { Action } from '@/store/overlay';
 import { goBack } from '@/utils/navigation';
 
@@ -35,7 +36,12 @@ export function ProfileTopBar({ title, actions, topInset, isOverVideo }: Profile
         <IconButton icon="chevron-back" label="Back" variant={variant} onPress={goBack} />
         <View pointerEvents="none" className="flex-1">
           {!isOverVideo && (
-            <Text aria-hidden variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <Text
+              aria-hidden
+              variant="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={textScaleLimits.pinned}
+            >
               {title}
             </Text>
           )}

@@ -1,51 +1,6 @@
-import type { ProfileContent } from '@founder-video/contract';
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { LinkedText, Tap, Text } from '@/components/ui';
-import { FaqList } from './FaqList';
-import { TeamList } from './TeamList';
-import { Timeline } from './Timeline';
-
-export interface ProfileSection {
-  title: string;
-  body: ReactNode;
-  /** What "Ask about this" quotes. A section without it cannot be asked about. */
-  quote?: string;
-  footnote?: ReactNode;
-}
-
-const prose = (title: string, text: string): ProfileSection => ({
-  title,
-  quote: text,
-  body: <LinkedText tone="secondary">{text}</LinkedText>,
-});
-
-/** A profile's sections in reading order, without the empty ones. */
-export function sectionsOf(content: ProfileContent, asOf: Date): ProfileSection[] {
-  const { milestones, team, faqs } = content;
-  return [
-    prose('Problem', content.problem),
-    prose('Solution', content.solution),
-    prose('Product', content.product),
-    prose('Market', content.market),
-    prose('Traction', content.traction),
-    {
-      title: 'Milestones',
-      quote: milestones.map(({ title }) => title).join(' · '),
-      body: <Timeline milestones={milestones} asOf={asOf} />,
-    },
-    {
-      title: 'Team',
-      quote: team.map(({ name }) => name).join(', '),
-      body: <TeamList team={team} />,
-    },
-    {
-      title: 'FAQ',
-      quote: faqs.map(({ question }) => question).join(' '),
-      body: <FaqList faqs={faqs} />,
-    },
-  ].filter(({ quote }) => quote !== '');
-}
+import { Tap, Text } from '@/components/ui';
+import type { ProfileSection } from './profileSections';
 
 export type AskAbout = (section: string, quote: string) => void;
 

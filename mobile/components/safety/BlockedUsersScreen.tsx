@@ -20,19 +20,21 @@ function BlockRow({ block }: { block: Block }) {
   return (
     <View className="mx-4 flex-row items-center gap-3 border-b border-line py-3">
       <Avatar icon={icon} />
-      <View className="flex-1">
-        <Text weight="semibold">{label}</Text>
-        <Text variant="small" tone="muted">
-          {when}
-        </Text>
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
+        <View className="max-w-full">
+          <Text weight="semibold">{label}</Text>
+          <Text variant="small" tone="muted">
+            {when}
+          </Text>
+        </View>
+        <Button
+          label="Unblock"
+          accessibilityHint={`${label}, ${when}`}
+          variant="secondary"
+          size="sm"
+          onPress={() => void unblock(block.id)}
+        />
       </View>
-      <Button
-        label="Unblock"
-        accessibilityHint={`${label}, ${when}`}
-        variant="secondary"
-        size="sm"
-        onPress={() => void unblock(block.id)}
-      />
     </View>
   );
 }

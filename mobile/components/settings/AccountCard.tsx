@@ -1,9 +1,10 @@
-import { anonymousLabel, countryName, LIMITS } from '@founder-video/contract';
+import { anonymousLabel, countryName } from '@founder-video/contract';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { Avatar, Card, Divider, FormField, Row, Sheet, SubmitButton, Text } from '@/components/ui';
+import { Avatar, Card, Divider, Row, Sheet, SubmitButton, Text } from '@/components/ui';
 import { useDisplayNameForm } from '@/hooks/useAccount';
 import { useUser } from '@/store/session';
+import { DisplayNameField } from './DisplayNameField';
 
 const WHO_SEES_THE_NAME = {
   investor: 'Founders see it only in a conversation where you reveal it.',
@@ -50,16 +51,7 @@ export function AccountCard() {
         title="Your name"
         description={WHO_SEES_THE_NAME[role]}
       >
-        <FormField
-          control={form.control}
-          name="displayName"
-          label="Display name"
-          limit={LIMITS.displayName}
-          autoComplete="name"
-          autoCapitalize="words"
-          returnKeyType="done"
-          onSubmitEditing={form.submit}
-        />
+        <DisplayNameField form={form} onSubmitEditing={form.submit} />
         <SubmitButton form={form} label="Save" />
       </Sheet>
     </Card>

@@ -16,16 +16,16 @@ export function RatingSheet({ startup, ...sheet }: StanceSheetProps) {
       title={`Rate ${startup.name}`}
       description="Only you can see your rating and your note."
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {stance.stars !== null && (
             <Button
               label="Clear rating"
               variant="secondary"
-              className="flex-1"
+              className="min-w-[40%] grow"
               onPress={() => change({ kind: 'clearRating' })}
             />
           )}
-          <Button label="Done" className="flex-1" onPress={sheet.onClose} />
+          <Button label="Done" className="min-w-[40%] grow" onPress={sheet.onClose} />
         </View>
       }
       {...sheet}

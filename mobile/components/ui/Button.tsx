@@ -43,7 +43,7 @@ export function Button({
       aria-busy={loading}
       disabled={disabled || loading}
       className={cn(
-        'flex-row items-center justify-center gap-2 border border-transparent py-2',
+        'max-w-full flex-row items-center justify-center gap-2 border border-transparent py-2',
         size === 'md' ? 'min-h-12 rounded-control px-4' : 'min-h-11 rounded-full px-4',
         box,
         loading && 'opacity-80',

@@ -14,7 +14,7 @@ export interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   return (
-    <View className="grow items-center justify-center gap-2 px-8 py-12">
+    <View className="grow items-center justify-center gap-2 px-6 py-8">
       <IconDisc icon={icon} />
       <Text variant="heading" className="mt-2 max-w-80 text-center">
         {title}

@@ -1,7 +1,8 @@
-import type { Ref } from 'react';
+import { useContext, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { cn } from '@/design/cn';
 import { useColors, useScheme } from '@/design/theme';
+import { TextScaleLimit } from './Pinned';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -15,7 +16,7 @@ export function Input({ className, ...input }: InputProps) {
       placeholderTextColor={muted}
       cursorColor={accent}
       keyboardAppearance={useScheme()}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={useContext(TextScaleLimit)}
       className={cn(
         'min-w-0 flex-1 py-3 font-regular text-[16px] text-ink web:outline-none',
         className,

@@ -33,33 +33,36 @@ export function Notice({
   return (
     <View className={cn('flex-row items-center gap-2.5 rounded-control px-3', look.box, className)}>
       <Icon name={icon ?? look.icon} size={18} tone={look.color} />
-      <View
-        accessible
-        role={urgent ? 'alert' : undefined}
-        aria-live={urgent ? 'polite' : undefined}
-        className="flex-1 py-2.5"
-      >
-        {title ? (
-          <Text variant="small" weight="semibold">
-            {title}
-          </Text>
-        ) : null}
-        {children ? (
-          <Text variant="small" tone="secondary" className="text-[13px] leading-[19px]">
-            {children}
-          </Text>
-        ) : null}
-      </View>
-      {action && (
-        <Tap
-          onPress={() => action.onPress()}
-          className="min-h-11 min-w-11 max-w-[40%] items-end justify-center"
+      {/* The action moves below the words where the two do not fit side by side. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View
+          accessible
+          role={urgent ? 'alert' : undefined}
+          aria-live={urgent ? 'polite' : undefined}
+          className="shrink grow basis-36 py-2.5"
         >
-          <Text variant="small" weight="semibold" tone={look.color}>
-            {action.label}
-          </Text>
-        </Tap>
-      )}
+          {title ? (
+            <Text variant="small" weight="semibold">
+              {title}
+            </Text>
+          ) : null}
+          {children ? (
+            <Text variant="small" tone="secondary" className="text-[13px] leading-[19px]">
+              {children}
+            </Text>
+          ) : null}
+        </View>
+        {action && (
+          <Tap
+            onPress={() => action.onPress()}
+            className="min-h-11 min-w-11 max-w-full justify-center"
+          >
+            <Text variant="small" weight="semibold" tone={look.color}>
+              {action.label}
+            </Text>
+          </Tap>
+        )}
+      </View>
     </View>
   );
 }

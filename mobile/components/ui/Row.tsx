@@ -15,7 +15,7 @@ interface RowLabelProps {
 
 const rowLayout = 'min-h-14 flex-row items-center gap-3 py-2';
 
-function RowLabel({ icon, label, detail, danger }: RowLabelProps) {
+function RowLabel({ icon, label, detail, danger, value }: RowLabelProps & { value?: string }) {
   const tone = danger ? 'danger' : 'ink';
   return (
     <>
@@ -24,13 +24,21 @@ function RowLabel({ icon, label, detail, danger }: RowLabelProps) {
           <Icon name={icon} tone={tone} />
         </View>
       )}
-      <View className="flex-1">
-        <Text weight="semibold" tone={tone}>
-          {label}
-        </Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
+      {/* The value moves below the label where the two do not fit side by side. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="max-w-full">
+          <Text weight="semibold" tone={tone}>
+            {label}
+          </Text>
+          {detail ? (
+            <Text variant="small" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text variant="small" tone="muted" numberOfLines={1} className="max-w-full">
+            {value}
           </Text>
         ) : null}
       </View>
@@ -46,16 +54,11 @@ interface RowProps extends RowLabelProps {
   disabled?: boolean;
 }
 
-export function Row({ value, trailing, onPress, disabled, ...label }: RowProps) {
+export function Row({ trailing, onPress, disabled, ...label }: RowProps) {
   const chevron = onPress && <Icon name="chevron-forward" size={18} tone="muted" />;
   const contents = (
     <>
       <RowLabel {...label} />
-      {value ? (
-        <Text variant="small" tone="muted" numberOfLines={1} className="max-w-[35%]">
-          {value}
-        </Text>
-      ) : null}
       {trailing === undefined ? chevron : trailing}
     </>
   );

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from '@/design/cn';
 import { AboveKeyboard } from './AboveKeyboard';
+import { Pinned } from './Pinned';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -52,7 +53,11 @@ export function Screen({
           ) : (
             <View className={cn('flex-1', padded && 'px-4')}>{children}</View>
           )}
-          {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
+          {footer ? (
+            <View className="gap-2 border-t border-line px-4 py-3">
+              <Pinned>{footer}</Pinned>
+            </View>
+          ) : null}
         </View>
       </AboveKeyboard>
     </View>

@@ -1,7 +1,9 @@
 import { useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { cn } from '@/design/cn';
 import { addSheet, dismissQuestion, removeSheet, useOverlay } from '@/store/overlay';
+import { Pinned } from './Pinned';
 import { QuestionPanel } from './QuestionPanel';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
@@ -75,7 +77,7 @@ export function Sheet({
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-3 px-4 pb-4"
+            contentContainerClassName={cn('gap-3 px-4', footer ? 'pb-2' : 'pb-4')}
           >
             {heading}
             {children}
@@ -86,7 +88,11 @@ export function Sheet({
             {children}
           </View>
         )}
-        {footer ? <View className="gap-2 px-4 pb-4 pt-1">{footer}</View> : null}
+        {footer ? (
+          <View className="gap-2 px-4 pb-4 pt-2">
+            <Pinned>{footer}</Pinned>
+          </View>
+        ) : null}
       </View>
     </SheetFrame>
   );

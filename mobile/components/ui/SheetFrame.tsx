@@ -1,25 +1,17 @@
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import {
-  Animated,
-  BackHandler,
-  PanResponder,
-  Platform,
-  Pressable,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { BackHandler, Platform, Pressable, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScheme } from '@/design/theme';
 import { ThemeScope } from '@/design/ThemeScope';
-import { sizes } from '@/design/tokens';
+import { textScaleLimits } from '@/design/tokens';
 import { useLatest } from '@/hooks/useLatest';
 import { useIsCovered, useIsLocked } from '@/store/lock';
 import { AboveKeyboard } from './AboveKeyboard';
+import { DraggablePanel, SLIDE_MS } from './DraggablePanel';
+import { TextScaleLimit } from './Pinned';
 
-const SLIDE_MS = 220;
-const DISMISS_DRAG = 80;
 // iOS freezes if a picker or another sheet is presented before it has dismissed this one.
 const DISMISSAL_MS = 50;
 
@@ -95,66 +87,12 @@ export function SheetFrame({
             style={{ minHeight: insets.top + 24 }}
           />
           <DraggablePanel bottomInset={insets.bottom} onClose={onClose}>
-            {children}
+            {/* A sheet may be opened from a pinned bar, whose limit is not its own. */}
+            <TextScaleLimit value={textScaleLimits.content}>{children}</TextScaleLimit>
           </DraggablePanel>
         </AboveKeyboard>
         {overlay}
       </ThemeScope>
     </Modal>
-  );
-}
-
-function DraggablePanel({
-  bottomInset,
-  onClose,
-  children,
-}: PropsWithChildren<{ bottomInset: number; onClose: () => void }>) {
-  const [offset] = useState(() => new Animated.Value(0));
-  const close = useLatest(onClose);
-  const [drag] = useState(() =>
-    PanResponder.create({
-      onMoveShouldSetPanResponderCapture: (_, { dy }) => dy > 4,
-      onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
-      onPanResponderEnd: (_, { dy }) => {
-        if (dy > DISMISS_DRAG) close.current();
-        const delay = dy > DISMISS_DRAG ? SLIDE_MS : 0;
-        Animated.timing(offset, {
-          toValue: 0,
-          duration: 150,
-          delay,
-          useNativeDriver: false,
-        }).start();
-      },
-    }),
-  );
-  return (
-    <Animated.View
-      style={{
-        flexShrink: 1,
-        width: '100%',
-        maxWidth: sizes.column,
-        alignSelf: 'center',
-        transform: [{ translateY: offset }],
-      }}
-    >
-      <View
-        onAccessibilityEscape={onClose}
-        className="shrink rounded-t-sheet border-x border-t border-line bg-card"
-        style={{ paddingBottom: bottomInset }}
-      >
-        <View {...drag.panHandlers}>
-          <Pressable
-            role="button"
-            aria-label="Close sheet"
-            hitSlop={8}
-            onPress={onClose}
-            className="h-7 items-center justify-center web:outline-none"
-          >
-            <View className="h-1 w-10 rounded-full bg-muted" />
-          </Pressable>
-        </View>
-        {children}
-      </View>
-    </Animated.View>
   );
 }

@@ -6,9 +6,14 @@ export function Skeleton({ className, ...view }: ViewProps) {
   return <View aria-hidden className={cn('rounded-lg bg-soft', className)} {...view} />;
 }
 
+/** Holds the blocks of one loading thing, which a screen reader hears as one. */
+export function SkeletonGroup(view: ViewProps) {
+  return <View accessible role="progressbar" aria-label="Loading" {...view} />;
+}
+
 export function SkeletonRows({ count = 5 }: { count?: number }) {
   return (
-    <View accessible role="progressbar" aria-label="Loading" className="gap-6 p-4">
+    <SkeletonGroup className="gap-6 p-4">
       {Array.from({ length: count }, (_, row) => (
         <View key={row} className="flex-row items-center gap-3">
           <Skeleton className="size-12 rounded-full" />
@@ -18,6 +23,6 @@ export function SkeletonRows({ count = 5 }: { count?: number }) {
           </View>
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -1,5 +1,8 @@
+import { useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { cn } from '@/design/cn';
+import { textScaleLimits } from '@/design/tokens';
+import { TextScaleLimit } from './Pinned';
 
 const variants = {
   display: 'text-display font-extrabold tracking-[-1px]',
@@ -45,9 +48,11 @@ const headingLevels: Partial<Record<keyof typeof variants, number>> = {
 
 export function Text({ variant = 'body', tone = 'ink', weight, className, ...text }: TextProps) {
   const level = text.role ? undefined : headingLevels[variant];
+  const limit = useContext(TextScaleLimit);
+  const isLarge = variant === 'display' || variant === 'title';
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={isLarge ? Math.min(limit, textScaleLimits.title) : limit}
       className={cn(variants[variant], tones[tone], weight && weights[weight], className)}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...text}

@@ -1,6 +1,6 @@
 import { Snackbar } from 'react-native-paper';
 import { useColors } from '@/design/theme';
-import { fonts, radii, sizes } from '@/design/tokens';
+import { fonts, radii, sizes, textScaleLimits } from '@/design/tokens';
 import { useIsLocked } from '@/store/lock';
 import { dismissToast, useOverlay } from '@/store/overlay';
 
@@ -13,12 +13,14 @@ export function Toast({ position }: { position: { top: number } | { bottom: numb
     <Snackbar
       key={toast.id}
       visible
+      maxFontSizeMultiplier={textScaleLimits.pinned}
       onDismiss={dismissToast}
       duration={toast.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
       action={
         toast.action && {
           label: toast.action.label,
           onPress: () => toast.action?.onPress(),
+          maxFontSizeMultiplier: textScaleLimits.pinned,
           labelStyle: { fontFamily: fonts.bold },
         }
       }
