@@ -16,7 +16,8 @@ const steps = {
   format: () => run('prettier', ['--check', '--cache', '.']),
   lint: () => run('eslint', ['--max-warnings=0', '.']),
   types: async () => {
-    for (const workspace of ['contract', 'backend', 'mobile']) await run('tsc', ['-p', workspace]);
+    for (const folder of ['contract', 'backend', 'mobile', 'bench'])
+      await run('tsc', ['-p', folder]);
   },
   server: () => serverTests(ALL_BUT_PRODUCTION, { TEST_DATABASE_URL: '' }),
   postgres: async () => {

@@ -12,7 +12,7 @@ export async function enterPasscode(page: Page) {
   // The keypad listens for keys from just after it is drawn.
   await expect(async () => {
     await page.keyboard.press('Backspace');
-    await page.keyboard.press(PASSCODE[0]);
+    await page.keyboard.press(PASSCODE.charAt(0));
     await gate.getByLabel('1 of 6 digits entered').waitFor({ timeout: 2_000 });
   }).toPass();
   const isSetUp = await gate.getByText('Choose a passcode').isVisible();

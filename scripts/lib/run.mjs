@@ -13,7 +13,12 @@ const projectEnv = {
   DO_NOT_TRACK: '1',
 };
 
-/** Starts a program with the project's own tools on its PATH. `cwd` is relative to the project. */
+/**
+ * Starts a program with the project's own tools on its PATH. `cwd` is relative to the project.
+ * @param {string} command
+ * @param {string[]} args
+ * @param {import('node:child_process').SpawnOptions & { cwd?: string }} [options]
+ */
 export function start(command, args, { cwd = '.', env, ...options } = {}) {
   return spawn(command, args, {
     cwd: path.resolve(root, cwd),

@@ -9,6 +9,12 @@ import {
 
 export const DEMO_PASSWORD = 'demo-password';
 
+interface AnyInput {
+  params?: Record<string, string>;
+  query?: Record<string, string>;
+  body?: unknown;
+}
+
 export type Person = Awaited<ReturnType<RemoteServer['demo']>>;
 export type RemoteServer = ReturnType<typeof remoteServer>;
 
@@ -33,7 +39,7 @@ export function remoteServer(urlOf: () => string | Promise<string>) {
   const callAs =
     (token?: string) =>
     <N extends RouteName>(name: N, input?: RouteInput<N>): Promise<RouteOutput<N>> => {
-      const { params, query = {}, body } = input ?? {};
+      const { params, query = {}, body } = (input ?? {}) as AnyInput;
       const search = new URLSearchParams(
         Object.entries(query).filter(([, value]) => value != null),
       );

@@ -19,7 +19,7 @@ function savedLock() {
 }
 
 /** What the app has saved once a person has signed in and chosen `PASSCODE`. */
-export function savedSignIn({ token, user }) {
+export function savedSignIn({ token, user }: { token: string; user: object }) {
   return {
     values: { user: JSON.stringify({ version: 1, user }) },
     secrets: { token, lock: JSON.stringify(savedLock()) },
