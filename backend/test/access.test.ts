@@ -10,7 +10,7 @@ const ROLES = ['investor', 'founder', 'staff'];
 const CALLERS = {
   anyone: `health ready about openApi signUp signIn requestLink signInWithLink signInWithCode apply
     readInvitation acceptInvitation createApplicationUpload sendApplicationUploadPart
-    completeApplicationUpload getApplicationUpload`,
+    completeApplicationUpload getApplicationUpload endSignIn`,
   'investor founder staff suspended': 'signOut getMe setPassword exportData closeAccount',
   'investor founder staff': `updateMe getNotificationPrefs updateNotificationPrefs registerPushToken
     discover discoverCountries markSeen getStartup listConversations getUnreadCount getConversation

@@ -83,6 +83,18 @@ describe('sign-in', () => {
     expect(await phone.listen().catch((error) => error.message)).toBe('signed_out');
     expect((await tablet.call('getMe')).id).toBe(phone.id);
   });
+
+  test("a sign-in's id ends it without the token, and opens nothing", async () => {
+    const phone = await server.investor();
+    const tablet = server.as((await signIn(phone.email, phone.password)).body.token);
+    const { sid } = JSON.parse(Buffer.from(phone.token.split('.')[1], 'base64url').toString());
+    expect((await server.as(sid).attempt('getMe')).status).toBe(401);
+
+    for (const _try of ['first', 'repeat'])
+      await server.visitor.call('endSignIn', { body: { sid } });
+    expect((await phone.attempt('getMe')).status).toBe(401);
+    expect((await tablet.call('getMe')).id).toBe(phone.id);
+  });
 });
 
 describe('the mailed link', () => {

@@ -72,3 +72,15 @@ test('a push token moves to the account that registered it last', async () => {
   const exports = await Promise.all(people.map((person) => person.call('exportData')));
   expect(exports.map(({ notifications }) => notifications.pushToken)).toEqual([null, 'phone']);
 });
+
+test("signing out drops the account's push token, and nobody else's", async () => {
+  const [leaver, other] = [await server.investor(), await server.investor()];
+  await leaver.call('registerPushToken', { body: { token: 'left behind' } });
+  await other.call('registerPushToken', { body: { token: 'in use' } });
+  await leaver.call('signOut');
+
+  const body = { email: leaver.email, password: leaver.password };
+  const returned = server.as((await server.visitor.call('signIn', { body })).token);
+  const exports = await Promise.all([returned, other].map((person) => person.call('exportData')));
+  expect(exports.map(({ notifications }) => notifications.pushToken)).toEqual([null, 'in use']);
+});

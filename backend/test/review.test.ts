@@ -47,3 +47,14 @@ test('restoring never skips approval, and open threads hear of the suspension', 
   expect((await founder.call('getOwnStartup')).status).toBe('in_review');
   expect((await investor.attempt('getStartup', on(id))).status).toBe(404);
 });
+
+test('its founders, and nobody else, hear of each step of a review', async () => {
+  const { id, staff, founder, send, investor } = await underReview('in_review');
+  const rival = await server.founderOf(await server.startup());
+  const [socket, ...others] = await Promise.all([founder, rival, investor].map((p) => p.listen()));
+  await founder.call('approveRevision', on(await send(1)));
+  await staff.call('suspendStartup', on(id, { reason: 'Misleading' }));
+  await staff.call('restoreStartup', on(id));
+  await socket.next('startup:changed', 4);
+  expect(others.flatMap(({ events }) => events)).toEqual([]);
+});

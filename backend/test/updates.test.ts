@@ -168,3 +168,20 @@ test('likes are safe to repeat, and Liked updates pages through them, latest fir
   await Promise.all([1, 2, 3].map(() => investor.call('unlikeUpdate', on(last))));
   expect(await investor.call('getUpdate', on(last))).toMatchObject({ liked: false, likeCount: 0 });
 });
+
+test("Liked updates are searched by their text and their startup's name, as people type", async () => {
+  const { id: startupId } = await server.startup({ name: 'Vélo Works' });
+  const [opened, grown, unliked] = ['We opened in Köln', 'Sales grew 100%', 'Closed in Köln'];
+  const rows = [opened, grown, unliked].map((text) => ({ startupId, text }));
+  const investor = await server.investor();
+  for (const update of await server.ctx.db.insert(t.updates).values(rows).returning()) {
+    if (update.text !== unliked) await investor.call('likeUpdate', on(update));
+  }
+  const search = async (q) =>
+    texts(await investor.all('listLikedUpdates', { query: { q } })).sort();
+
+  expect(await search(' KOLN   velo ')).toEqual([opened]);
+  expect(await search('%')).toEqual([grown]);
+  expect(await search('works')).toEqual([grown, opened]);
+  expect(await search('closed')).toEqual([]);
+});

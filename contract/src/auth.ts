@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { meSchema, newPasswordSchema } from './account';
-import { calendarDate, countrySchema, emailSchema, secretSchema } from './fields';
+import { calendarDate, countrySchema, emailSchema, idSchema, secretSchema } from './fields';
 import { LIMITS } from './limits';
 import type { RouteTable } from './route';
 
@@ -67,4 +67,11 @@ export const authRoutes = {
     response: linkSignedInSchema,
   },
   signOut: { method: 'post', path: '/auth/sign-out', summary: 'End this sign-in' },
+  endSignIn: {
+    method: 'post',
+    path: '/auth/end-sign-in',
+    summary:
+      'End a sign-in by the `sid` in its token, which a phone can keep in place of the token',
+    body: z.object({ sid: idSchema }),
+  },
 } satisfies RouteTable;

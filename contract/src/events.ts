@@ -3,6 +3,7 @@ import { commentEvents } from './comment';
 import { conversationEvents } from './conversation';
 import { moderationEvents } from './moderation';
 import { notificationEvents } from './notification';
+import { reviewEvents } from './review';
 import { updateEvents } from './update';
 
 export const serverEvents = {
@@ -11,6 +12,7 @@ export const serverEvents = {
   ...commentEvents,
   ...notificationEvents,
   ...moderationEvents,
+  ...reviewEvents,
 };
 
 export type ServerEventName = keyof typeof serverEvents;

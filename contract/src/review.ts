@@ -59,6 +59,8 @@ export const ownStartupSchema = z.object({
 });
 export type OwnStartup = z.infer<typeof ownStartupSchema>;
 
+export const reviewEvents = { 'startup:changed': z.object({}) };
+
 export const reviewRoutes = {
   listReviews: {
     method: 'get',

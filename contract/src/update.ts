@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idParams, idSchema, requiredText, timestampSchema } from './fields';
+import { idParams, idSchema, optionalText, requiredText, timestampSchema } from './fields';
 import { LIMITS } from './limits';
 import { MEDIA_REFUSALS, mediaItemSchema } from './media';
 import { pageOf, pageQuery } from './paging';
@@ -44,7 +44,8 @@ export const updateRoutes = {
   listLikedUpdates: {
     ...updateList,
     path: '/interests/liked',
-    summary: 'The updates you liked, latest like first',
+    summary: "The updates you liked, latest like first; `q` searches their text and startup's name",
+    query: pageQuery.extend({ q: optionalText('A search', LIMITS.search).optional() }),
   },
   getUpdate: {
     method: 'get',

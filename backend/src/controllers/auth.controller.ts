@@ -20,3 +20,5 @@ export const signInWithCode: PublicHandler<'signInWithCode'> = async ({ ctx, bod
   linkSignedInView(await links.signInWithCode(ctx, body.email, body.code));
 
 export const signOut: Handler<'signOut'> = ({ ctx, viewer }) => endSession(ctx, viewer.sessionId);
+
+export const endSignIn: PublicHandler<'endSignIn'> = ({ ctx, body }) => endSession(ctx, body.sid);

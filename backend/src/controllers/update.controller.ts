@@ -12,7 +12,7 @@ export const ofStartup: Handler<'listStartupUpdates'> = async ({ ctx, viewer, pa
   updatePageView(ctx, await lists.listStartupUpdates(ctx, viewer, params.id, query.cursor));
 
 export const liked: Handler<'listLikedUpdates'> = async ({ ctx, viewer, query }) =>
-  updatePageView(ctx, await lists.listLikedUpdates(ctx, viewer, query.cursor));
+  updatePageView(ctx, await lists.listLikedUpdates(ctx, viewer, query));
 
 export const get: Handler<'getUpdate'> = async ({ ctx, viewer, params }) =>
   updateView(ctx, await lists.getUpdate(ctx, viewer, params.id));

@@ -9,4 +9,5 @@ export const authEndpoints: Endpoint[] = [
   endpoint('signInWithLink', anyone, auth.signInWithLink, { limit: 'signIn' }),
   endpoint('signInWithCode', anyone, auth.signInWithCode, { limit: 'signIn' }),
   endpoint('signOut', membersEvenSuspended, auth.signOut),
+  endpoint('endSignIn', anyone, auth.endSignIn),
 ];

@@ -1,9 +1,9 @@
 import type { Role, UserStatus } from '@founder-video/contract';
-import { and, eq, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
 import jwt from 'jsonwebtoken';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
-import { sessions, signInLinks, users, type UserRow } from '../db/schema';
+import { notificationPrefs, sessions, signInLinks, users, type UserRow } from '../db/schema';
 import { rooms } from '../socket/realtime';
 import { Refusal } from '../utils/refusal';
 
@@ -71,6 +71,12 @@ export async function authenticate(ctx: Context, token: string): Promise<Viewer>
 }
 
 async function endSessionsWhere(ctx: Context, condition: SQL | undefined): Promise<void> {
+  // A signed-out phone must get no more pushes. One that is still signed in registers again.
+  const leaving = ctx.db.select({ userId: sessions.userId }).from(sessions).where(condition);
+  await ctx.db
+    .update(notificationPrefs)
+    .set({ pushToken: null })
+    .where(inArray(notificationPrefs.userId, leaving));
   const ended = await ctx.db.delete(sessions).where(condition).returning({ id: sessions.id });
   ctx.realtime.disconnect(ended.map(({ id }) => rooms.session(id)));
 }

@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import { startups, type StartupRow } from '../db/schema';
 import { inTransaction } from '../db/transaction';
+import { rooms } from '../socket/realtime';
 import { found, Refusal } from '../utils/refusal';
 
 type LockedStartup = Pick<StartupRow, 'id' | 'status' | 'featured' | 'wentLiveAt'>;
@@ -22,15 +23,21 @@ const lockStartup = prepared((db) =>
     .for('no key update'),
 );
 
-/** Runs `work` with the startup's row locked, so that people acting at once take turns. */
-export const withStartup = <Result>(
+/**
+ * Runs `work` with the startup's row locked, so that people acting at once take turns. Its
+ * founders then hear that it may have changed.
+ */
+export async function withStartup<Result>(
   ctx: Context,
   id: string,
   work: (ctx: Context, startup: LockedStartup) => Promise<Result>,
-): Promise<Result> =>
-  inTransaction(ctx, async (ctx) =>
+): Promise<Result> {
+  const result = await inTransaction(ctx, async (ctx) =>
     work(ctx, found((await lockStartup(ctx, { id }))[0], 'startup')),
   );
+  ctx.realtime.emit([rooms.founders(id)], 'startup:changed', {});
+  return result;
+}
 
 /** The only way that a status changes. A refusal undoes the whole of `withStartup`. */
 export async function takeStep(

@@ -116,16 +116,24 @@ export async function listStartupUpdates(
   return page;
 }
 
-const likedUpdates = updatesPickedBy(sql`
+const likedWhere = (condition: SQL) =>
+  updatesPickedBy(sql`
   select ${likes.createdAt} as at, ${likes.updateId} as id from ${likes}
   where ${eq(likes.userId, viewerId)} and ${beforeCursor(sql`${likes.createdAt}, ${likes.updateId}`)}
-    and (select ${updateIsShown} and ${startupIsLive}
+    and (select ${updateIsShown} and ${startupIsLive} and ${condition}
       from ${updates} join ${startups} on ${eq(startups.id, updates.startupId)}
       where ${eq(updates.id, likes.updateId)})
   order by 1 desc, 2 desc limit ${PAGE_LIMIT}`);
 
+const likedUpdates = likedWhere(sql`true`);
+/** Every word of the search is somewhere in the startup's name or the text. */
+const foundLikedUpdates = likedWhere(sql`not exists (
+  select from regexp_split_to_table(fold_text(${sql.placeholder('q')}), '\\s+') as word
+  where strpos(fold_text(${startups.name} || ' ' || ${updates.text}), word) = 0)`);
+
 export const listLikedUpdates = (
   ctx: Context,
   viewer: Viewer,
-  cursor: string | undefined,
-): Promise<Page<ShownUpdate>> => pageOfUpdates(ctx, likedUpdates, viewerValues(viewer), cursor);
+  { q, cursor }: { q?: string; cursor?: string },
+): Promise<Page<ShownUpdate>> =>
+  pageOfUpdates(ctx, q ? foundLikedUpdates : likedUpdates, { ...viewerValues(viewer), q }, cursor);
