@@ -8,6 +8,7 @@ const TRANSFORMED = [
   'standard-navigation',
   '@noble',
   '@shopify/flash-list',
+  'nanoevents',
   'linkify-it',
   'uc.micro',
 ];
@@ -62,6 +63,4 @@ module.exports = {
   // The first test of a run also waits for the whole app to be compiled.
   testTimeout: 180_000,
   maxWorkers: '100%',
-  // A call in flight when its test file ends can leave a socket open that nothing will read.
-  forceExit: true,
 };

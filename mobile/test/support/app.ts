@@ -1,14 +1,6 @@
 import type { Role } from '@founder-video/contract';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import {
-  act,
-  cleanup,
-  configure,
-  fireEvent,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import path from 'node:path';
 import { stores } from 'zustand';
@@ -22,6 +14,8 @@ export { PASSCODE, phone };
 export const server = remoteServer(globalThis.outside.serverUrl);
 
 const APP_FOLDER = path.join(__dirname, '../../app');
+
+const running: { unmount: () => void }[] = [];
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -45,7 +39,8 @@ afterEach(async () => {
 /** Ends the app without warning: its memory is lost, and only what it had saved remains. */
 export function killApp() {
   const saved = [phone.disk, phone.keychain].map((storage) => [storage, [...storage]] as const);
-  cleanup();
+  // The library's own `cleanup` would unmount a moment later, inside the next launch.
+  for (const app of running.splice(0)) app.unmount();
   // Otherwise the emptied cache would be saved, a moment later, over what the app left behind.
   for (const cache of [queryClient.getQueryCache(), queryClient.getMutationCache()]) {
     cache.listeners.clear();
@@ -101,6 +96,7 @@ export async function renderApp({ as, url = '/', locked }: Launch = {}) {
     if (persist && !persist.getOptions().skipHydration) await persist.rehydrate();
   }
   const app = renderRouter(APP_FOLDER, { initialUrl: url });
+  running.push(app);
   await act(async () => {});
   if (phone.disk.has('user') && !locked) await enterPasscode();
   return Object.assign(app, { person });

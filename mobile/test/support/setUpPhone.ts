@@ -13,6 +13,12 @@ for (const name of [
   delete Intl[name];
 }
 
+// react-native-modal would cause this one in every test file that opens a sheet.
+const { warn } = console;
+console.warn = (...parts) => {
+  if (!String(parts[0]).startsWith('InteractionManager has been deprecated')) warn(...parts);
+};
+
 globalThis.fetch = globalThis.outside.fetch;
 Object.assign(AppState, { currentState: 'active', addEventListener: addAppStateListener });
 
