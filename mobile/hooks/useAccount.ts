@@ -4,9 +4,9 @@ import { api } from '@/services/api';
 import { messageOf } from '@/services/apiError';
 import { patchRoute } from '@/services/routeCache';
 import { saveJsonFile } from '@/services/saveFile';
-import { signOut } from '@/services/signOut';
+import { discardUnsent, signOut } from '@/services/signOut';
 import { confirm, toast } from '@/store/overlay';
-import { setUser, useUser } from '@/store/session';
+import { endSession, setUser, useUser } from '@/store/session';
 import { useHasUnsent } from './useOutbox';
 import { useServerForm, type FormOf } from './useServerForm';
 
@@ -30,12 +30,15 @@ export function useDisplayNameForm(onSaved: () => void): FormOf<typeof routes.up
 }
 
 export function useCloseAccountForm(): FormOf<typeof routes.closeAccount.body> {
+  const { id } = useUser();
   return useServerForm({
     schema: routes.closeAccount.body,
     defaultValues: { confirm: '' },
     async send(body) {
       await api('closeAccount', { body });
-      await signOut({ keepUnsent: false });
+      // The socket may have told of the closure first, and a lost sign-in keeps what is unsent.
+      discardUnsent(id);
+      await endSession();
       toast('Your account is closed.');
     },
   });

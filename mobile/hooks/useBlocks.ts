@@ -1,13 +1,18 @@
 import type { Block, BlockTarget } from '@founder-video/contract';
 import { api } from '@/services/api';
 import { messageOf } from '@/services/apiError';
-import { queryClient } from '@/services/queryClient';
-import { patchPagedItems, refreshQueries, routeKey } from '@/services/routeCache';
+import { forgetRoute, refreshQueries, removePagedItem } from '@/services/routeCache';
 import { confirm, toast } from '@/store/overlay';
 import { useUser } from '@/store/session';
 import { usePagedRoute, type PagedQuery } from './useRouteQuery';
 
 const UNBLOCK_LIMIT_NOTE = 'A founder can unblock five times a day.';
+const THREAD_ROUTES = [
+  'listMessages',
+  'listComments',
+  'getConversation',
+  'getStartupThread',
+] as const;
 
 export const useBlockList = (): PagedQuery<Block> => usePagedRoute('listBlocks');
 
@@ -19,15 +24,7 @@ async function changeBlocks(change: () => Promise<unknown>, outcome: string): Pr
     toast(messageOf(error));
     return false;
   }
-  // A screen that opens later would show the old answer while it refetches.
-  for (const name of [
-    'listMessages',
-    'listComments',
-    'getConversation',
-    'getStartupThread',
-  ] as const) {
-    queryClient.removeQueries({ queryKey: routeKey(name), type: 'inactive' });
-  }
+  for (const name of THREAD_ROUTES) forgetRoute(name);
   void refreshQueries({ predicate: (query) => query.meta?.live !== false });
   toast(outcome);
   return true;
@@ -61,7 +58,7 @@ export function useUnblock(): (blockId: string) => Promise<boolean> {
     });
     async function unblock() {
       await api('removeBlock', { params: { id } });
-      patchPagedItems('listBlocks', {}, (block) => (block.id === id ? null : block));
+      removePagedItem('listBlocks', id);
     }
     return confirmed && changeBlocks(unblock, 'Block removed.');
   };

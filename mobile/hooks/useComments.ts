@@ -4,7 +4,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { messageOf } from '@/services/apiError';
 import { enqueue, onDelivered } from '@/services/outbox';
-import { patchPagedItems, refreshRoute } from '@/services/routeCache';
+import { refreshRoute, removePagedItem } from '@/services/routeCache';
 import { watchUpdate } from '@/services/socket';
 import { confirm, toast } from '@/store/overlay';
 import { commentRows, inThreadOrder, type CommentRow } from '@/utils/commentRows';
@@ -57,9 +57,8 @@ export function useComments(id: string): Comments {
   const deletion = useRouteMutation('deleteComment', {
     onError: (error) => toast(messageOf(error)),
     onSuccess: (_, input) => {
-      const isKept = (comment: Comment) => comment.id !== input.params.id;
-      setJustSent((sent) => sent.filter(isKept));
-      patchPagedItems('listComments', { params }, (comment) => (isKept(comment) ? comment : null));
+      setJustSent((sent) => sent.filter((comment) => comment.id !== input.params.id));
+      removePagedItem('listComments', input.params.id);
       void refreshRoute('getUpdate', { params });
     },
   });

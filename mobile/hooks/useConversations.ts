@@ -1,8 +1,9 @@
 import { anonymousLabel, type Conversation, type Thread } from '@founder-video/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { ApiError } from '@/services/apiError';
+import { isDeadLink } from '@/services/apiError';
 import '@/services/conversationCache';
 import { findPagedItem, readRoute } from '@/services/routeCache';
+import { findCard } from '@/services/stanceCache';
 import { useUser } from '@/store/session';
 import { usePagedRoute, useRouteQuery, type PagedQuery } from './useRouteQuery';
 
@@ -38,7 +39,7 @@ export function findKnownStartup(
   return (
     (thread && { name: thread.title, posterUrl: thread.posterUrl }) ??
     readRoute('getStartup', { params: { id } }) ??
-    findPagedItem('discover', (card) => card.id === id)
+    findCard(id)
   );
 }
 
@@ -63,7 +64,6 @@ export function useStartupThread(startupId: string): StartupThread {
   if (query.data) return { thread: query.data };
 
   const startup = findKnownStartup(startupId);
-  const isGone = query.error instanceof ApiError && !query.error.isTemporary;
   const thread: Thread = {
     id: null,
     kind: 'investor_founder',
@@ -74,7 +74,7 @@ export function useStartupThread(startupId: string): StartupThread {
     investorLabel: anonymousLabel(country),
     unreadCount: 0,
     lastMessage: null,
-    readOnly: isGone ? 'unavailable' : null,
+    readOnly: isDeadLink(query.error) ? 'unavailable' : null,
     blockId: null,
   };
   return { thread, unconfirmed: query };

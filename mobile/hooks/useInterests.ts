@@ -3,9 +3,8 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { onServerEvent } from '@/services/socket';
 import { markListsStale } from '@/services/stanceCache';
-import { usePendingChanges } from '@/store/stanceChanges';
+import { usePendingChanges, withPending } from '@/store/stanceChanges';
 import { belongsIn, LIST_ROUTES } from '@/utils/interestLists';
-import { applyChange } from '@/utils/stance';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 import { usePagedRoute, type PagedQuery } from './useRouteQuery';
 
@@ -48,14 +47,10 @@ export function useInterests(list: InterestList, sort: InterestSort, q = ''): In
     const added = new Map(
       pending.filter(({ row }) => q === '' && !listed.has(row.id)).map(({ row }) => [row.id, row]),
     );
-    const withPending = (row: Interest) =>
-      pending.reduce(
-        (before, entry) =>
-          entry.row.id === row.id ? applyChange(before, entry.change, entry.madeAt) : before,
-        row,
-      );
     const arrivals = [...added.values()].filter((row) => !belongsIn(list, row)).reverse();
-    return [...arrivals, ...listed.values()].filter((row) => belongsIn(list, withPending(row)));
+    return [...arrivals, ...listed.values()].filter((row) =>
+      belongsIn(list, withPending(row, pending)),
+    );
   }, [query.items, pending, list, q]);
 
   return { query, rows };

@@ -1,15 +1,15 @@
 import type { Message, Thread } from '@founder-video/contract';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { isTemporary } from '@/services/apiError';
-import { forgetHistory, markSeen } from '@/services/conversationCache';
+import { markSeen } from '@/services/conversationCache';
+import { forgetHistory, holdsHistory } from '@/services/threadHistory';
 import { useOpenThread } from '@/store/openThread';
 import { useUser } from '@/store/session';
 import { threadRows, type ThreadRow } from '@/utils/threadRows';
 import { useIsSaved } from './useConversations';
-import { useIsForeground } from './useIsForeground';
 import { useIsOnline } from './useIsOnline';
 import { useAddressOf, useUnsentMessages } from './useMessageDraft';
+import { useIsScreenVisible } from './usePlayback';
 import { usePagedRoute, useRouteMutation, type PagedQuery } from './useRouteQuery';
 
 export function useMessages(thread: Thread): { query: PagedQuery<Message>; rows: ThreadRow[] } {
@@ -17,7 +17,13 @@ export function useMessages(thread: Thread): { query: PagedQuery<Message>; rows:
   const query = usePagedRoute(
     'listMessages',
     { params: { id: id ?? '' } },
-    { saved: useIsSaved(), enabled: id !== null },
+    {
+      saved: useIsSaved(),
+      enabled: id !== null,
+      // A long thread catches up when the socket connects, without reading its history again.
+      refetchOnWindowFocus: (cached) => !holdsHistory(cached),
+      refetchOnReconnect: (cached) => !holdsHistory(cached),
+    },
   );
   const address = useAddressOf(thread);
   const unsent = useUnsentMessages();
@@ -37,8 +43,7 @@ export function useMessages(thread: Thread): { query: PagedQuery<Message>; rows:
 export function useReadReceipts(thread: Thread, rows: ThreadRow[], isAtEnd: boolean): void {
   const { id, startupId } = thread;
   const byFounder = useUser().role === 'founder';
-  const isFocused = useIsFocused();
-  const isInFront = useIsForeground() && isFocused;
+  const isInFront = useIsScreenVisible();
   const isOnline = useIsOnline();
   const position = rows.find(({ message }) => message?.fromFounder === !byFounder && !message.seen)
     ?.message?.position;

@@ -1,44 +1,12 @@
 import type { NotificationKind, NotificationPrefs } from '@founder-video/contract';
 import { useMutationState, type UseQueryResult } from '@tanstack/react-query';
-import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { messageOf } from '@/services/apiError';
 import { notifications } from '@/services/notifications';
 import { patchRoute } from '@/services/routeCache';
-import { useIsLocked, useLock } from '@/store/lock';
-import { useOpenThread } from '@/store/openThread';
 import { toast } from '@/store/overlay';
-import { subjectPathOf } from '@/utils/pushes';
 import { useIsForeground } from './useIsForeground';
 import { useRouteMutation, useRouteQuery } from './useRouteQuery';
-import { useServerEvent } from './useServerEvent';
-
-/** Shows the server's pushes, and opens the subject of one that is tapped. */
-export function usePushes(): void {
-  const pathname = usePathname();
-  const isForeground = useIsForeground();
-  const isLocked = useIsLocked();
-
-  useServerEvent('push', (push) => {
-    const isInOpenThread = useOpenThread.getState().thread?.id === push.subjectId;
-    const isOnScreen = isInOpenThread || (isForeground && pathname === subjectPathOf(push));
-    if (!isOnScreen) void notifications.show(push);
-  });
-
-  // A tap waits for the passcode: the system keeps the last one until it is read.
-  useEffect(() => {
-    if (!isLocked) return notifications.onTap((push) => router.navigate(subjectPathOf(push)));
-  }, [isLocked]);
-
-  // Permission is asked for once a sign-in, as the last step of setting up.
-  useEffect(
-    () =>
-      useLock.subscribe((now, before) => {
-        if (before.stage === 'setup' && now.stage === 'open') void notifications.ask();
-      }),
-    [],
-  );
-}
 
 export function useNotificationPermission(): { isAllowed: boolean; turnOn: () => void } {
   const [isAllowed, setIsAllowed] = useState(true);

@@ -1,16 +1,15 @@
 import type { OwnStartup } from '@founder-video/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { refreshRoute } from '@/services/routeCache';
+import { onServerEvent } from '@/services/socket';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 import { useRouteQuery } from './useRouteQuery';
 
-const RECHECK_MS = 30_000;
+onServerEvent('startup:changed', () => void refreshRoute('getOwnStartup'));
 
-/** Where a founder's startup stands. No event tells of a change, so it is asked for again. */
+/** Where a founder's startup stands. Each visit asks again, as a revision's video address expires. */
 export function useOwnStartup(): UseQueryResult<OwnStartup> {
-  const query = useRouteQuery('getOwnStartup', undefined, {
-    staleTime: 0,
-    refetchInterval: RECHECK_MS,
-  });
+  const query = useRouteQuery('getOwnStartup', undefined, { staleTime: 0 });
   useRefetchOnFocus(query);
   return query;
 }

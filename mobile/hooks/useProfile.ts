@@ -2,8 +2,8 @@ import type { Followers, StartupCard, StartupProfile } from '@founder-video/cont
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { api } from '@/services/api';
-import { ApiError } from '@/services/apiError';
-import { patchPagedItems } from '@/services/routeCache';
+import { isDeadLink } from '@/services/apiError';
+import { removePagedItem } from '@/services/routeCache';
 import {
   findCard,
   findListedRow,
@@ -24,11 +24,11 @@ export interface Profile {
 export function useProfile(id: string): Profile {
   const query = useRouteQuery('getStartup', { params: { id } }, { saved: true, staleTime: 0 });
   const card = useSyncExternalStore(watchCache, () => query.data ?? findCard(id));
-  const isGone = query.error instanceof ApiError && [400, 404].includes(query.error.status ?? 0);
+  const isGone = isDeadLink(query.error);
 
   useEffect(() => {
     if (!isGone) return;
-    patchPagedItems('discover', {}, (other) => (other.id === id ? null : other));
+    removePagedItem('discover', id);
     markListsStale();
   }, [id, isGone]);
 

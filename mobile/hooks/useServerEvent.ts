@@ -1,4 +1,4 @@
-import type { ServerEvent, ServerEventName, ServerEvents } from '@founder-video/contract';
+import type { ServerEvent, ServerEventName } from '@founder-video/contract';
 import { useEffect, useEffectEvent } from 'react';
 import { onServerEvent } from '@/services/socket';
 
@@ -7,8 +7,5 @@ export function useServerEvent<N extends ServerEventName>(
   listener: (payload: ServerEvent<N>) => void,
 ): void {
   const handle = useEffectEvent(listener);
-  useEffect(
-    () => onServerEvent(name, ((payload: ServerEvent<N>) => handle(payload)) as ServerEvents[N]),
-    [name],
-  );
+  useEffect(() => onServerEvent(name, (payload) => handle(payload)), [name]);
 }

@@ -2,14 +2,8 @@ import type { Interest } from '@founder-video/contract';
 import { useCallback, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { changeStance } from '@/services/stance';
-import { usePendingChanges } from '@/store/stanceChanges';
-import {
-  applyChange,
-  interestOf,
-  withNote,
-  type StanceChange,
-  type StanceSubject,
-} from '@/utils/stance';
+import { usePendingChanges, withPending } from '@/store/stanceChanges';
+import { interestOf, withNote, type StanceChange, type StanceSubject } from '@/utils/stance';
 import { useOutbox } from './useOutbox';
 
 export interface StanceControl {
@@ -26,10 +20,7 @@ export function useStance(subject: StanceSubject): StanceControl {
   const unsentNote = useOutbox('saveNote').find(({ input }) => input.params.id === id);
 
   const stance = useMemo(() => {
-    const row = pending.reduce(
-      (before, { change, madeAt }) => applyChange(before, change, madeAt),
-      interestOf(subject),
-    );
+    const row = withPending(interestOf(subject), pending);
     return unsentNote ? withNote(row, unsentNote.input.body.text, unsentNote.createdAt) : row;
   }, [subject, pending, unsentNote]);
 

@@ -1,19 +1,27 @@
 import type { Update } from '@founder-video/contract';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { ApiError, messageOf } from '@/services/apiError';
-import { enqueue } from '@/services/outbox';
+import { useDebounce } from 'use-debounce';
+import { isDeadLink, messageOf } from '@/services/apiError';
+import { enqueue, type OutboxEntry } from '@/services/outbox';
 import { refreshRoute } from '@/services/routeCache';
 import { findListedUpdate, patchListedUpdate, withLike } from '@/services/updateCache';
 import { confirm, toast } from '@/store/overlay';
+import { useIsOnline } from './useIsOnline';
 import { useOutbox } from './useOutbox';
 import { usePagedRoute, useRouteMutation, useRouteQuery, type PagedQuery } from './useRouteQuery';
 import { useServerEvent } from './useServerEvent';
 
+const PROMPT_DELIVERY_MS = 1_500;
+
 export const useFeed = (): PagedQuery<Update> => usePagedRoute('getFeed', {}, { saved: true });
 
-export const useLikedUpdates = (): PagedQuery<Update> =>
-  usePagedRoute('listLikedUpdates', {}, { saved: true });
+export const useLikedUpdates = (q = ''): PagedQuery<Update> =>
+  usePagedRoute(
+    'listLikedUpdates',
+    q ? { query: { q } } : {},
+    q ? { placeholderData: keepPreviousData } : { saved: true },
+  );
 
 export const useStartupUpdates = (id: string): PagedQuery<Update> =>
   usePagedRoute('listStartupUpdates', { params: { id } }, { saved: true });
@@ -34,7 +42,7 @@ export function useUpdate(id: string): OneUpdate {
   // Not kept after the screen closes, as the lists' copy may by then be newer.
   const query = useRouteQuery('getUpdate', { params: { id } }, { gcTime: 0, staleTime: 0 });
   const { data, error } = query;
-  const isGone = error instanceof ApiError && (error.status === 404 || error.status === 400);
+  const isGone = isDeadLink(error);
 
   useEffect(() => {
     if (isGone) patchListedUpdate(id, () => null);
@@ -56,6 +64,15 @@ export function useWithUnsent(update: Update): Update {
         : withLike(shown, route === 'likeUpdate'),
     update,
   );
+}
+
+/** A like, or its undoing, that is held up. One that goes through at once is never called pending. */
+export function useQueuedLike(id: string): OutboxEntry | undefined {
+  const unsent = useOutbox('likeUpdate', 'unlikeUpdate').find(
+    ({ input }) => input.params.id === id,
+  );
+  const [lingering] = useDebounce(unsent, PROMPT_DELIVERY_MS);
+  return !useIsOnline() || lingering === unsent ? unsent : undefined;
 }
 
 export function setLiked(id: string, liked: boolean): void {

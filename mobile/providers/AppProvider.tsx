@@ -6,6 +6,7 @@ import { OverlayHost } from '@/components/ui/OverlayHost';
 import { ThemeProvider } from '@/design/ThemeProvider';
 import { queryClient } from '@/services/queryClient';
 import { restoreSavedState } from '@/services/restoreSavedState';
+import { startReportingSignOuts } from '@/services/signOut';
 import '@/services/video/mediaCache';
 
 void SplashScreen.preventAutoHideAsync();
@@ -22,6 +23,7 @@ export function AppProvider({ children }: PropsWithChildren) {
   useEffect(() => {
     void restoreSavedState().then(() => setIsRestored(true));
   }, []);
+  useEffect(() => (isRestored ? startReportingSignOuts() : undefined), [isRestored]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>

@@ -1,5 +1,4 @@
 import type { Message, ServerEvent, Thread } from '@founder-video/contract';
-import type { InfiniteData } from '@tanstack/react-query';
 import { useOpenThread } from '@/store/openThread';
 import { toast } from '@/store/overlay';
 import type { UnsentMessage } from '@/utils/threadRows';
@@ -7,12 +6,12 @@ import { onDelivered, onRefused } from './outbox';
 import { queryClient } from './queryClient';
 import {
   findPagedItem,
+  forgetRoute,
   pagedKey,
   patchPagedItems,
   patchRoute,
   prependPagedItem,
   refreshRoute,
-  routeKey,
 } from './routeCache';
 import { onServerEvent } from './socket';
 
@@ -51,23 +50,13 @@ export function showThread(thread: Thread & { id: string }): void {
 }
 
 export function refreshConversation(id: string): void {
-  // A screen that opens later would show the old answer, hidden name and all, while it refetches.
-  for (const queryKey of [routeKey('getConversation', byId(id)), routeKey('listConversations')]) {
-    queryClient.removeQueries({ queryKey, type: 'inactive' });
-  }
+  // These may hold a name that has been hidden.
+  forgetRoute('getConversation', byId(id));
+  forgetRoute('listConversations');
   void refreshRoute('getConversation', byId(id));
   void refreshRoute('getStartupThread');
   void refreshRoute('listMessages', byId(id));
   refreshOverview();
-}
-
-/** Keeps the newest page only, so that opening the thread again costs one request. */
-export function forgetHistory(conversationId: string): void {
-  const queryKey = pagedKey('listMessages', byId(conversationId));
-  const query = queryClient.getQueryCache().find<InfiniteData<unknown>>({ queryKey });
-  const data = query?.state.data;
-  if (!data || data.pages.length === 1 || query.isActive()) return;
-  query.setState({ data: { pages: data.pages.slice(0, 1), pageParams: [undefined] } });
 }
 
 /** The first message gives a thread its id, and stays on screen while the thread is fetched. */

@@ -6,8 +6,8 @@ import { secureStorage } from './secureStorage';
 
 export const PASSCODE_LENGTH = 6;
 export const FREE_TRIES = 5;
-export const WAIT_MS = 60_000;
-export const AWAY_MINUTES = 5;
+const WAIT_MS = 60_000;
+const AWAY_MS = 5 * 60_000;
 
 const KEY = 'lock';
 const NO_FAILURES = { failedAttempts: 0, lockedUntil: null };
@@ -81,11 +81,12 @@ export function unlock(): void {
 /** Only `background` starts the clock: a Face ID prompt makes the app `inactive`. */
 export function noteAppState(state: AppStateStatus): void {
   const { leftAt, saved, stage } = useLock.getState();
-  if (state === 'background') useLock.setState({ leftAt: leftAt ?? Date.now() });
+  if (state === 'background')
+    useLock.setState({ leftAt: leftAt ?? { date: Date.now(), uptime: performance.now() } });
   if (state !== 'active' || leftAt === null) return;
 
-  const awayMs = Date.now() - leftAt;
-  // Less than nothing means that the clock was set back, and says nothing about the time away.
-  const mustLock = saved !== null && (awayMs > AWAY_MINUTES * 60_000 || awayMs < 0);
+  // Both clocks are asked: the phone's can be set back, and the app's may stop while it sleeps.
+  const awayMs = [Date.now() - leftAt.date, performance.now() - leftAt.uptime];
+  const mustLock = saved !== null && awayMs.some((ms) => ms > AWAY_MS || ms < 0);
   useLock.setState({ leftAt: null, stage: mustLock ? 'locked' : stage });
 }

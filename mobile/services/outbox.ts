@@ -1,11 +1,11 @@
 import type { RouteInput, RouteName, RouteOutput } from '@founder-video/contract';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { createNanoEvents } from 'nanoevents';
 import { changeOutbox, outboxSaved, useOutboxStore, type OutboxEntry } from '@/store/outbox';
 import { useSession } from '@/store/session';
 import { api } from './api';
 import { ApiError, isTemporary, messageOf } from './apiError';
-import { createListeners } from './listeners';
 import { onChanceToReconnect } from './network';
 
 export type { OutboxEntry };
@@ -15,16 +15,21 @@ const LONGEST_RETRY_MS = 30_000;
 /** An entry that breaks the server again and again must not hold up the others for ever. */
 const MAX_SERVER_ERRORS = 12;
 
-const deliveries = createListeners<{
-  [N in RouteName]: (answer: RouteOutput<N>, entry: OutboxEntry<N>) => void;
-}>();
-const refusals = createListeners<{
-  [N in RouteName]: (error: ApiError, entry: OutboxEntry<N>) => void;
-}>();
+const NO_TRIES = { failures: 0, serverErrors: 0 };
+
+const deliveries = createNanoEvents();
+const refusals = createNanoEvents();
 
 /** Hears of a delivery just before the entry leaves, so that a list never misses it for a frame. */
-export const onDelivered = deliveries.add;
-export const onRefused = refusals.add;
+export const onDelivered = <N extends RouteName>(
+  route: N,
+  listener: (answer: RouteOutput<N>, entry: OutboxEntry<N>) => void,
+): (() => void) => deliveries.on(route, listener);
+
+export const onRefused = <N extends RouteName>(
+  route: N,
+  listener: (error: ApiError, entry: OutboxEntry<N>) => void,
+): (() => void) => refusals.on(route, listener);
 
 /**
  * Sends a call now or when the server is next in reach, after everything queued before it. The
@@ -65,8 +70,8 @@ export function discardEntry(id: string): void {
 export function startOutbox(accountId: string): () => void {
   let isStopped = false;
   let isSending = false;
-  let failures = 0;
-  let serverErrors = 0;
+  // Retrying makes a new object of an entry, and so gives it a fresh count.
+  let tries: { entry?: OutboxEntry; failures: number; serverErrors: number } = NO_TRIES;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   const isRunning = () => !isStopped && useSession.getState().user?.id === accountId;
@@ -83,15 +88,15 @@ export function startOutbox(accountId: string): () => void {
     } catch (error) {
       // After a 401 the entry waits for its account to sign in again.
       if (!isRunning()) return false;
-      if (error instanceof ApiError && error.status === 500) serverErrors += 1;
-      if (isTemporary(error) && serverErrors < MAX_SERVER_ERRORS) return false;
+      if (error instanceof ApiError && error.status === 500) tries.serverErrors += 1;
+      if (isTemporary(error) && tries.serverErrors < MAX_SERVER_ERRORS) return false;
       setRefusal(entry.id, messageOf(error));
-      refusals.tell(entry.route, error, entry);
+      refusals.emit(entry.route, error, entry);
       return true;
     }
     if (!isRunning()) return false;
     try {
-      deliveries.tell(entry.route, answer, entry);
+      deliveries.emit(entry.route, answer, entry);
     } finally {
       discardEntry(entry.id);
     }
@@ -105,12 +110,10 @@ export function startOutbox(accountId: string): () => void {
     try {
       await outboxSaved();
       if (!isRunning() || nextEntry()?.id !== entry.id) return;
-      if (await send(entry)) {
-        failures = 0;
-        serverErrors = 0;
-      } else if (isRunning()) {
+      if (tries.entry !== entry) tries = { ...NO_TRIES, entry };
+      if (!(await send(entry)) && isRunning()) {
         // The first retry is immediate, since a stale connection is the usual cause.
-        const delay = Math.min(RETRY_STEP_MS * (2 ** failures++ - 1), LONGEST_RETRY_MS);
+        const delay = Math.min(RETRY_STEP_MS * (2 ** tries.failures++ - 1), LONGEST_RETRY_MS);
         retryTimer = setTimeout(retryNow, delay);
       }
     } finally {

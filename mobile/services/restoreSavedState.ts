@@ -1,9 +1,12 @@
 import { AppState } from 'react-native';
 import { useDraftStore } from '@/store/drafts';
+import { useEndedSignIns } from '@/store/endedSignIns';
 import { useOutboxStore } from '@/store/outbox';
 import { useReturnPath } from '@/store/returnPath';
 import { endSession, restoreSession } from '@/store/session';
 import { restoreLock } from './lock';
+
+const SAVED_STORES = [useOutboxStore, useDraftStore, useReturnPath, useEndedSignIns];
 
 function whenActive(): Promise<void> {
   return new Promise((resolve) => {
@@ -32,6 +35,6 @@ async function restoreSessionOnceUnlocked(): Promise<void> {
 export async function restoreSavedState(): Promise<void> {
   await Promise.all([
     restoreSessionOnceUnlocked(),
-    ...[useOutboxStore, useDraftStore, useReturnPath].map((store) => store.persist.rehydrate()),
+    ...SAVED_STORES.map((store) => store.persist.rehydrate()),
   ]);
 }

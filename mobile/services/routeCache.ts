@@ -42,6 +42,11 @@ export function refreshRoute<N extends RouteName>(name: N, input?: InputMatch<N>
   return refreshQueries({ queryKey: routeKey(name, input) });
 }
 
+/** Drops answers that no screen shows, since one that opens later would show them as it refetches. */
+export function forgetRoute<N extends RouteName>(name: N, input?: InputMatch<N>): void {
+  queryClient.removeQueries({ queryKey: routeKey(name, input), type: 'inactive' });
+}
+
 /** `change` may run twice, so it must be safe to repeat. */
 function patchQueries<Data>(queryKey: QueryKey, change: (data: Data) => Data): void {
   const predicate = (query: Query) => isPagedKey(query.queryKey) === isPagedKey(queryKey);
@@ -66,7 +71,7 @@ export function patchRoute<N extends RouteName>(
   patchQueries(routeKey(name, input), change);
 }
 
-function patchPages<N extends PagedRouteName>(
+export function patchPages<N extends PagedRouteName>(
   name: N,
   input: InputMatch<N>,
   change: (items: PagedItem<N>[], pageIndex: number, data: Pages<N>) => PagedItem<N>[],
@@ -86,6 +91,10 @@ export function patchPagedItems<N extends PagedRouteName>(
   patchPages(name, input, (items) =>
     items.map((item) => change(item)).filter((item): item is PagedItem<N> => item !== null),
   );
+}
+
+export function removePagedItem(name: PagedRouteName, id: string): void {
+  patchPagedItems(name, {}, (item) => ((item as { id?: string }).id === id ? null : item));
 }
 
 /** Puts an item first. One that is listed already is replaced where it stands. */

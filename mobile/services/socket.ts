@@ -1,10 +1,10 @@
-import { WATCH_UPDATE, type ServerEventName, type ServerEvents } from '@founder-video/contract';
+import { WATCH_UPDATE, type ServerEvent, type ServerEventName } from '@founder-video/contract';
+import { createNanoEvents } from 'nanoevents';
 import { io } from 'socket.io-client';
 import { createStore } from 'zustand';
-import { createListeners } from './listeners';
+import { catchUp, recheckSaved } from './catchUp';
 import { noteServerAnswered, noteServerSilent, onChanceToReconnect, onLinkLost } from './network';
-import { recheckSaved } from './recheckSaved';
-import { refreshQueries, refreshRoute } from './routeCache';
+import { refreshRoute } from './routeCache';
 import { serverUrl } from './serverAddress';
 
 const FIRST_RETRY_MS = 1_000;
@@ -12,10 +12,15 @@ const LONGEST_RETRY_MS = 30_000;
 /** Long enough for the first screen, and its video, to have loaded. */
 const RECHECK_DELAY_MS = 5_000;
 
-const listeners = createListeners<ServerEvents>();
+const events = createNanoEvents();
 
 /** Listeners outlive connections and sign-ins. Returns the function that removes this one. */
-export const onServerEvent = listeners.add;
+export const onServerEvent = <N extends ServerEventName>(
+  name: N,
+  listener: (payload: ServerEvent<N>) => void,
+): (() => void) => events.on(name, listener);
+
+export const onConnected = (listener: () => void): (() => void) => events.on('connect', listener);
 
 const watchedUpdate = createStore<string | null>(() => null);
 
@@ -56,13 +61,13 @@ export function startSocket(token: string): () => void {
   const sayWatched = () => socket.connected && socket.emit(WATCH_UPDATE, watchedUpdate.getState());
   const stopWatchingUpdate = watchedUpdate.subscribe(sayWatched);
 
-  socket.onAny((name: ServerEventName, payload: unknown) => listeners.tell(name, payload));
+  socket.onAny((name: ServerEventName, payload: unknown) => events.emit(name, payload));
   socket.on('connect', () => {
     rejections = 0;
     noteServerAnswered();
     sayWatched();
-    // Events are not replayed, so whatever was read before this moment may have missed some.
-    void refreshQueries({ predicate: (query) => query.meta?.live === true });
+    catchUp();
+    events.emit('connect');
     clearTimeout(recheckTimer);
     recheckTimer = setTimeout(() => recheckSaved(() => !socket.connected), RECHECK_DELAY_MS);
   });

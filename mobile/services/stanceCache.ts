@@ -15,8 +15,11 @@ import {
 /** It may run twice on one row, so it must be safe to repeat. */
 type Revise = (row: Interest) => Interest;
 
+/** Queries are also added and observed while a screen is drawn, when no other may be redrawn. */
 export const watchCache = (listener: () => void): (() => void) =>
-  queryClient.getQueryCache().subscribe(listener);
+  queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type === 'updated' || type === 'removed') listener();
+  });
 
 /** From the list that was fetched last, since the others may predate a change made elsewhere. */
 export function findListedRow(id: string): Interest | undefined {

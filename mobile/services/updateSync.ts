@@ -2,7 +2,7 @@
 import { router } from 'expo-router';
 import { toast } from '@/store/overlay';
 import { discardEntry, onDelivered, onRefused } from './outbox';
-import { patchPagedItems, prependPagedItem, refreshRoute } from './routeCache';
+import { prependPagedItem, refreshRoute, removePagedItem } from './routeCache';
 import { onServerEvent } from './socket';
 import { patchUpdate, withLike } from './updateCache';
 
@@ -18,16 +18,12 @@ onServerEvent('comment:new', ({ updateId: id }) => {
 
 for (const route of ['likeUpdate', 'unlikeUpdate'] as const) {
   const liked = route === 'likeUpdate';
-  onDelivered(route, (_: unknown, { input }: { input: { params: { id: string } } }) => {
+  onDelivered(route, (_, { input }) => {
     patchUpdate(input.params.id, (update) => withLike(update, liked));
-
-    if (!liked)
-      patchPagedItems('listLikedUpdates', {}, (update) =>
-        update.id === input.params.id ? null : update,
-      );
+    if (!liked) removePagedItem('listLikedUpdates', input.params.id);
     void refreshRoute('listLikedUpdates');
   });
-  onRefused(route, (error: Error, entry: { id: string }) => {
+  onRefused(route, (error, entry) => {
     discardEntry(entry.id);
     toast(`Your like was not ${liked ? 'saved' : 'removed'}. ${error.message}`);
   });

@@ -16,7 +16,7 @@ interface LockState {
   stage: 'setup' | 'locked' | 'open';
   saved: LocalLock | null;
   /** When the app went to the background, while it is there. */
-  leftAt: number | null;
+  leftAt: { date: number; uptime: number } | null;
 }
 
 export const useLock = create<LockState>(() => ({ stage: 'setup', saved: null, leftAt: null }));

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { onSessionEnd } from './session';
 
 export interface Question {
   title: string;
@@ -55,3 +56,9 @@ export function addSheet(id: string): void {
 export function removeSheet(id: string): void {
   useOverlay.setState(({ sheets }) => ({ sheets: sheets.filter((other) => other !== id) }));
 }
+
+// Whoever holds the phone next must neither read them nor answer for the account that has gone.
+onSessionEnd(() => {
+  useOverlay.getState().question?.resolve(false);
+  useOverlay.setState({ question: null, toast: null });
+});

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useState } from 'react';
 import { create } from 'zustand';
 import { secureStorage } from '@/services/secureStorage';
+import { noteSignInEnded } from './endedSignIns';
 
 type Session = SignedIn | { token: null; user: null };
 
@@ -27,10 +28,11 @@ function saveUser(user: Me): Promise<void> {
 }
 
 export async function startSession({ token, user }: SignedIn): Promise<void> {
-  const current = useSession.getState().user;
+  const before = useSession.getState();
   // An emailed link or an invitation can be opened while someone else is signed in.
-  const ending = current && current.id !== user.id ? endSession() : undefined;
+  const ending = before.user && before.user.id !== user.id ? endSession() : undefined;
   useSession.setState({ token, user }, true);
+  if (before.token && before.token !== token) noteSignInEnded(before.token);
   await ending;
   await Promise.all([secureStorage.set(TOKEN_KEY, token), saveUser(user)]);
 }

@@ -70,6 +70,15 @@ test('it locks after more than five minutes in the background, and not before', 
   expect(isLocked()).toBe(true);
 });
 
+test("setting the phone's clock back does not hide the time away", async () => {
+  await openSettings();
+  phone.setAppState('background');
+  const uptime = jest.spyOn(performance, 'now').mockReturnValue(performance.now() + 6 * MINUTE);
+  phone.setAppState('active');
+  uptime.mockRestore();
+  await screen.findByText('Enter your passcode');
+});
+
 test('an open sheet steps aside for the lock and returns with its text', async () => {
   await openSettings();
   fireEvent.press(await screen.findByText('Display name'));

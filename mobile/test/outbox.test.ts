@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { discardEntry, enqueue, retryEntry, startOutbox } from '@/services/outbox';
@@ -131,4 +132,31 @@ test.each([true, false])('signing out with keepUnsent %s', async (keepUnsent) =>
   await launch(investor);
   expect(entries().length).toBe(keepUnsent ? 1 : 0);
   expect(readDraft(investor.id, 'thread')).toBe(keepUnsent ? 'Half a thought' : undefined);
+});
+
+/** Skips the wait before the next try, as a return to the app does. */
+function hurry() {
+  focusManager.setFocused(false);
+  focusManager.setFocused(true);
+}
+const hurriedUntil = (check) => until(() => (hurry(), check()));
+
+test('an entry that breaks the server twelve times is Not sent, and the next one goes', async () => {
+  await server.addFault({ fault: 500, match: MESSAGES, times: 12 });
+  ['Breaks it', 'Behind it'].forEach(send);
+  await hurriedUntil(() => expect(entries().length).toBe(1));
+  expect(entries()).toMatchObject([{ refusal: 'Something went wrong on our side. Try again.' }]);
+  expect(await received()).toEqual(['Behind it']);
+
+  await server.addFault({ fault: 500, match: MESSAGES, times: 11 });
+  retryEntry(entries()[0].id);
+  await hurriedUntil(() => expect(entries().length).toBe(0));
+  expect(await received()).toEqual(['Behind it', 'Breaks it']);
+});
+
+test('an outage, however long, refuses nothing', async () => {
+  await server.addFault({ fault: 503, match: MESSAGES, times: 20 });
+  send('Patient');
+  await hurriedUntil(() => expect(entries().length).toBe(0));
+  expect(await received()).toEqual(['Patient']);
 });

@@ -1,7 +1,10 @@
 import { WORDING } from '@founder-video/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { api } from '@/services/api';
-import { useSession } from '@/store/session';
+import { signOut } from '@/services/signOut';
+import { saveDraft } from '@/store/drafts';
+import { confirm, toast } from '@/store/overlay';
+import { endSession, startSession, useSession } from '@/store/session';
 import {
   enterPasscode,
   killApp,
@@ -157,4 +160,51 @@ test('a sign-in that an earlier install left in the keychain is wiped', async ()
   await renderApp();
   await findWelcome();
   expect([...phone.keychain.keys()]).toEqual([]);
+});
+
+test('a sign-out made offline keeps no token, and reaches the server after a restart', async () => {
+  const investor = await server.investor();
+  await renderApp({ as: investor, url: '/settings' });
+  phone.setOnline(false);
+  await signOut({ keepUnsent: false });
+  await findWelcome();
+  const signature = investor.token.split('.').at(-1);
+  expect([...phone.disk.values(), ...phone.keychain.values()].join()).not.toContain(signature);
+  killApp();
+  await renderApp();
+  await findWelcome();
+  expect((await investor.call('getMe')).id).toBe(investor.id);
+
+  phone.setOnline(true);
+  await waitFor(() => expect(investor.call('getMe')).rejects.toThrow('401'));
+  await waitFor(() => expect(saved('ended-sign-ins')).toContain('"sids":[]'));
+});
+
+test("another account's sign-in ends the one before it, with its question and its toast", async () => {
+  const [first, second] = [await server.investor(), await server.investor()];
+  await renderApp({ as: first, url: '/settings' });
+  toast("Couldn't save your rating of Private Works.");
+  const answer = confirm({ title: 'Block this person?', confirmLabel: 'Block' });
+  await screen.findByText('Block this person?');
+
+  await startSession(second);
+  expect(await answer).toBe(false);
+  await enterPasscode();
+  await waitFor(() => expect(screen.queryAllByText(/Private Works|Block this/).length).toBe(0));
+  await waitFor(() => expect(first.call('getMe')).rejects.toThrow('401'));
+  expect((await second.call('getMe')).id).toBe(second.id);
+});
+
+test('closing the account discards its drafts, also when the sign-in is seen to end first', async () => {
+  const investor = await server.investor();
+  await renderApp({ as: investor, url: '/account/close' });
+  saveDraft(investor.id, 'thread', 'Half a thought');
+  await server.addFault({ fault: 'delay', delayMs: 2_000, match: 'POST /api/me/close' });
+  fireEvent.changeText(await screen.findByLabelText('Type CLOSE to confirm'), 'CLOSE');
+  fireEvent.press(await screen.findByRole('button', { name: 'Close my account', disabled: false }));
+  await screen.findByRole('button', { name: 'Close my account', busy: true });
+
+  await endSession();
+  await screen.findByText('Your account is closed.');
+  expect(saved('drafts')).not.toContain('Half a thought');
 });

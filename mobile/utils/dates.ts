@@ -24,11 +24,6 @@ export function longDate(iso: string): string {
   return format(toDate(iso), 'd MMMM yyyy');
 }
 
-/** `Jan 2027` */
-export function monthYear(iso: string): string {
-  return format(toDate(iso), 'MMM yyyy');
-}
-
 /** `09:12` */
 export function clockTime(iso: string): string {
   return format(toDate(iso), 'HH:mm');

@@ -1,7 +1,8 @@
 import type { Update } from '@founder-video/contract';
 import { View } from 'react-native';
+import { OutboxStatus } from '@/components/data/OutboxStatus';
 import { Icon, Tap, Text, type IconName } from '@/components/ui';
-import { setLiked, useWithUnsent } from '@/hooks/useUpdates';
+import { setLiked, useQueuedLike, useWithUnsent } from '@/hooks/useUpdates';
 import { useUser } from '@/store/session';
 
 interface CountProps {
@@ -38,9 +39,10 @@ function Count({ icon, count, noun, isOn, action }: CountProps) {
 
 export function UpdateCounts({ update, onOpen }: { update: Update; onOpen?: () => void }) {
   const { liked, likeCount, commentCount } = useWithUnsent(update);
+  const queuedLike = useQueuedLike(update.id);
   const like = { name: liked ? 'Unlike' : 'Like', onPress: () => setLiked(update.id, !liked) };
   return (
-    <View className="flex-row flex-wrap">
+    <View className="flex-row flex-wrap items-center">
       <Count
         icon={liked ? 'heart' : 'heart-outline'}
         count={likeCount}
@@ -54,6 +56,7 @@ export function UpdateCounts({ update, onOpen }: { update: Update; onOpen?: () =
         noun="comment"
         action={onOpen && { name: 'Open comments', onPress: onOpen }}
       />
+      {queuedLike && <OutboxStatus entry={queuedLike} />}
     </View>
   );
 }

@@ -41,10 +41,10 @@ export function InterestsScreen() {
     setSheet('edit');
   }, []);
 
-  // A search spans every segment. Until something is typed it lists the notes, which have none.
+  // A search spans every segment of startups. Until something is typed it lists the notes, which have none.
   const [settledText] = useDebounce(search?.text.trim() ?? '', TYPING_PAUSE_MS);
   const q = search?.text ? settledText : '';
-  const list = !search ? segment : q === '' ? 'noted' : 'all';
+  const list = !search || segment === 'liked' ? segment : q === '' ? 'noted' : 'all';
 
   return (
     <Screen
@@ -78,7 +78,7 @@ export function InterestsScreen() {
       <View className="px-4 pt-1">
         {search ? (
           <SearchBar
-            label="Search names and notes"
+            label={list === 'liked' ? 'Search liked updates' : 'Search names and notes'}
             autoFocus={search.autoFocus}
             maxLength={LIMITS.search}
             value={search.text}
@@ -94,7 +94,7 @@ export function InterestsScreen() {
         )}
       </View>
       {list === 'liked' ? (
-        <LikedUpdates />
+        <LikedUpdates q={q} />
       ) : (
         <InterestRows
           key={`${search ? 'search' : list} ${sort}`}
