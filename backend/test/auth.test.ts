@@ -90,8 +90,8 @@ describe('sign-in', () => {
     const { sid } = JSON.parse(Buffer.from(phone.token.split('.')[1], 'base64url').toString());
     expect((await server.as(sid).attempt('getMe')).status).toBe(401);
 
-    for (const _try of ['first', 'repeat'])
-      await server.visitor.call('endSignIn', { body: { sid } });
+    await server.visitor.call('endSignIn', { body: { sid } });
+    expect((await server.visitor.attempt('endSignIn', { body: { sid } })).status).toBe(204);
     expect((await phone.attempt('getMe')).status).toBe(401);
     expect((await tablet.call('getMe')).id).toBe(phone.id);
   });
