@@ -84,6 +84,13 @@ describe('sign-in', () => {
     expect((await tablet.call('getMe')).id).toBe(phone.id);
   });
 
+  test('the country and the role cannot be changed afterwards', async () => {
+    const investor = await server.investor();
+    const body = { displayName: 'Greta', country: 'FR', role: 'staff' };
+    await investor.attempt('updateMe', { body });
+    expect(await investor.call('getMe')).toMatchObject({ country: 'DE', role: 'investor' });
+  });
+
   test("a sign-in's id ends it without the token, and opens nothing", async () => {
     const phone = await server.investor();
     const tablet = server.as((await signIn(phone.email, phone.password)).body.token);
