@@ -103,6 +103,10 @@ test('files picked offline wait, go up a part at a time on reconnect, and are pu
   await waitFor(() => expect(screen.getAllByText(/^Paused/)).toHaveLength(2));
   expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
   expect(mockResize).toHaveBeenCalledWith({ height: 2048 });
+  expect(picker.launchImageLibraryAsync.mock.lastCall[0]).toMatchObject({
+    videoExportPreset: picker.VideoExportPreset.Passthrough,
+    shouldDownloadFromNetwork: true,
+  });
 
   // The system may empty the picker's cache at any time.
   files.delete(VIDEO.uri);
