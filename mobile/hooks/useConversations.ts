@@ -1,7 +1,6 @@
 import { anonymousLabel, type Conversation, type Thread } from '@founder-video/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { isDeadLink } from '@/services/apiError';
-import '@/services/conversationCache';
 import { findPagedItem, readRoute } from '@/services/routeCache';
 import { findCard } from '@/services/stanceCache';
 import { useUser } from '@/store/session';

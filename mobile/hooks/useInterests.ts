@@ -1,8 +1,6 @@
 import type { Interest, InterestList, InterestSort } from '@founder-video/contract';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { onServerEvent } from '@/services/socket';
-import { markListsStale } from '@/services/stanceCache';
 import { usePendingChanges, withPending } from '@/store/stanceChanges';
 import { belongsIn, LIST_ROUTES } from '@/utils/interestLists';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
@@ -10,8 +8,6 @@ import { usePagedRoute, type PagedQuery } from './useRouteQuery';
 
 /** A refetch walks through every loaded page, so a list scrolled further waits for a pull. */
 const MOST_PAGES_REFETCHED = 5;
-
-onServerEvent('update:new', markListsStale);
 
 function useListQuery(list: InterestList, sort: InterestSort, q: string): PagedQuery<Interest> {
   const query = usePagedRoute(

@@ -20,7 +20,7 @@ export function useMessages(thread: Thread): { query: PagedQuery<Message>; rows:
     {
       saved: useIsSaved(),
       enabled: id !== null,
-      // A long thread catches up when the socket connects, without reading its history again.
+      // A long thread has its own way to catch up, which leaves its history unread.
       refetchOnWindowFocus: (cached) => !holdsHistory(cached),
       refetchOnReconnect: (cached) => !holdsHistory(cached),
     },

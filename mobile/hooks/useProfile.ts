@@ -1,4 +1,4 @@
-import type { Followers, StartupCard, StartupProfile } from '@founder-video/contract';
+import type { StartupCard, StartupProfile } from '@founder-video/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { api } from '@/services/api';
@@ -12,7 +12,6 @@ import {
   watchCache,
 } from '@/services/stanceCache';
 import { useIsForeground } from './useIsForeground';
-import { useRefetchOnFocus } from './useRefetchOnFocus';
 import { useRouteQuery } from './useRouteQuery';
 
 export interface Profile {
@@ -48,11 +47,4 @@ export function useMarkUpdatesSeen({ id, mine }: StartupCard): void {
     // If the mark is lost, the updates merely stay new until the next visit.
     api('markUpdatesSeen', { params: { id } }).then(clearCount, () => {});
   }, [id, isDue]);
-}
-
-/** No event announces a follow or an interest, since its timing could point at a person. */
-export function useFollowers(): UseQueryResult<Followers> {
-  const query = useRouteQuery('getFollowers', undefined, { saved: true, staleTime: 0 });
-  useRefetchOnFocus(query);
-  return query;
 }

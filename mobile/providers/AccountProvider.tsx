@@ -5,6 +5,7 @@ import { PushListener } from '@/components/settings/PushListener';
 import { SuspendedScreen } from '@/components/settings/SuspendedScreen';
 import { useConnection } from '@/hooks/useConnection';
 import { useRestoredUploads } from '@/hooks/useRestoredUploads';
+import '@/services/conversationSync';
 import { queryClient } from '@/services/queryClient';
 import { savedCacheOptions } from '@/services/savedCache';
 import '@/services/updateSync';

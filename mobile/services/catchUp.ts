@@ -3,16 +3,14 @@ import { api } from './api';
 import { isGone } from './apiError';
 import { queryClient } from './queryClient';
 import { isPagedKey, refreshQueries } from './routeCache';
-import { catchUpThread, holdsHistory } from './threadHistory';
+import { catchUpLongThreads, holdsHistory } from './threadHistory';
 
 const RECHECK_AFTER_MS = 10 * 60_000;
 
 /** Events are not replayed, so whatever was read before a socket connected may have missed some. */
 export function catchUp(): void {
   void refreshQueries({ predicate: (query) => query.meta?.live === true && !holdsHistory(query) });
-  for (const thread of queryClient.getQueryCache().findAll({ predicate: holdsHistory })) {
-    void catchUpThread(thread);
-  }
+  catchUpLongThreads();
 }
 
 /**

@@ -19,6 +19,7 @@ type Pages<N extends PagedRouteName> = InfiniteData<{ items: PagedItem<N>[] }>;
 
 export const routeKey = (name: RouteName, input: object = {}): QueryKey => [name, input];
 export const pagedKey = (name: RouteName, input: object = {}): QueryKey => [name, input, 'pages'];
+export const byId = (id: string): { params: { id: string } } => ({ params: { id } });
 export const isPagedKey = (key: QueryKey): boolean => key[2] === 'pages';
 
 /** An answer already on its way may be older than what we have just learned. */

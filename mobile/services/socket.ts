@@ -6,6 +6,7 @@ import { catchUp, recheckSaved } from './catchUp';
 import { noteServerAnswered, noteServerSilent, onChanceToReconnect, onLinkLost } from './network';
 import { refreshRoute } from './routeCache';
 import { serverUrl } from './serverAddress';
+import { catchUpLongThreads } from './threadHistory';
 
 const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 30_000;
@@ -78,7 +79,11 @@ export function startSocket(token: string): () => void {
     if (reason === 'io server disconnect') handleRejection();
     else if (socket.active) noteServerSilent();
   });
-  const stopWatchingNetwork = onChanceToReconnect(reconnectNow);
+  const stopWatchingNetwork = onChanceToReconnect(() => {
+    // A socket that died in the background may look connected. Other screens refetch by themselves.
+    if (socket.connected) catchUpLongThreads();
+    else reconnectNow();
+  });
   // Left alone, a socket that died with the link would look connected until its ping is overdue.
   const stopWatchingLink = onLinkLost(() => socket.disconnect());
 

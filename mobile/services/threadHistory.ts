@@ -37,7 +37,7 @@ async function readAfter(position: number, params: { id: string }): Promise<Mess
 }
 
 /** Reads a thread again down to where its older pages begin, and leaves those as they are. */
-export async function catchUpThread(query: Query): Promise<void> {
+async function catchUpThread(query: Query): Promise<void> {
   const input = query.queryKey[1] as { params: { id: string } };
   const [newest, older] = pagesOf(query);
   const { dataUpdatedAt } = query.state;
@@ -58,4 +58,10 @@ export async function catchUpThread(query: Query): Promise<void> {
       ...fresh.map((message) => (seen.has(message.id) ? { ...message, seen: true } : message)),
     ];
   });
+}
+
+export function catchUpLongThreads(): void {
+  for (const thread of queryClient.getQueryCache().findAll({ predicate: holdsHistory })) {
+    void catchUpThread(thread);
+  }
 }

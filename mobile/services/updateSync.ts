@@ -4,9 +4,11 @@ import { toast } from '@/store/overlay';
 import { discardEntry, onDelivered, onRefused } from './outbox';
 import { prependPagedItem, refreshRoute, removePagedItem } from './routeCache';
 import { onServerEvent } from './socket';
+import { markListsStale } from './stanceCache';
 import { patchUpdate, withLike } from './updateCache';
 
 onServerEvent('update:new', ({ startupId }) => {
+  markListsStale();
   void refreshRoute('getFeed');
   void refreshRoute('listStartupUpdates', { params: { id: startupId } });
 });

@@ -40,6 +40,13 @@ test('a thread that was paged back fetches what it missed, and not its history a
   const expected = Array.from({ length: 250 }, (_, n) => 250 - n).filter((n) => n !== 200);
   expect(loaded().map(({ position }) => position)).toEqual(expected);
   expect(loaded().at(-2).text).toBe('No. 2');
+
+  // A socket that died in the background still looks connected on return.
+  phone.setAppState('background');
+  await write(251, 251);
+  phone.setAppState('active');
+  await screen.findByText('No. 251');
+  expect(loaded().at(-2).text).toBe('No. 2');
 });
 
 test("a founder's open screen follows the review by events", async () => {

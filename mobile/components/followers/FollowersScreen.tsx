@@ -15,7 +15,7 @@ import {
   Text,
   type IconName,
 } from '@/components/ui';
-import { useFollowers } from '@/hooks/useProfile';
+import { useFollowers } from '@/hooks/useFollowers';
 import { CountryBars } from './CountryBars';
 
 interface FigureProps {
