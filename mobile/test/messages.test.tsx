@@ -121,7 +121,7 @@ test("a name hidden while the founder's phone was away is gone on its return, an
   expect(JSON.stringify([...phone.disk])).not.toContain('Greta');
 
   await investor.call('closeAccount', { body: { confirm: 'CLOSE' } });
-  await screen.findByText('This conversation is not available.');
+  await screen.findByText('This conversation is not available');
   await gone('Hello');
 });
 
