@@ -1,18 +1,19 @@
 import { announcementTextSchema } from '@founder-video/contract';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { api } from '@/services/api';
 import { confirm, toast } from '@/store/overlay';
 import { useDraft } from './useDraft';
 import { useServerForm, type FormOf } from './useServerForm';
 
 const EMPTY = { title: '', text: '' };
+const NO_ATTEMPT = { words: '', clientId: '' };
 
 export function useNewsForm(): FormOf<typeof announcementTextSchema> {
   const [draft, setDraft, clearDraft] = useDraft('product-news', EMPTY);
   // Sending the same words again after a lost answer must not notify everyone twice.
-  const attempt = useRef({ words: '', clientId: '' });
+  const [attempt, setAttempt, clearAttempt] = useDraft('product-news:attempt', NO_ATTEMPT);
 
   const form = useServerForm({
     schema: announcementTextSchema,
@@ -25,10 +26,11 @@ export function useNewsForm(): FormOf<typeof announcementTextSchema> {
       });
       if (!isSure) return;
       const words = JSON.stringify(news);
-      if (attempt.current.words !== words) attempt.current = { words, clientId: randomUUID() };
-      const { clientId } = attempt.current;
+      const clientId = attempt.words === words ? attempt.clientId : randomUUID();
+      setAttempt({ words, clientId });
       const { id } = await api('announce', { body: { ...news, clientId } });
       clearDraft();
+      clearAttempt();
       toast('Product news sent');
       router.replace(`/announcements/${id}`);
     },

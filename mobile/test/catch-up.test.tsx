@@ -2,7 +2,7 @@ import { WORDING } from '@founder-video/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { queryClient } from '@/services/queryClient';
-import { phone, renderApp, server } from './support/app';
+import { killApp, phone, renderApp, server } from './support/app';
 
 const at = ({ id }, body?) => ({ params: { id }, body });
 const written = (text) => ({ clientId: randomUUID(), text });
@@ -86,4 +86,21 @@ test('a like made offline is Pending, and then found by a search of Liked update
   await screen.findByText('We opened in Köln.');
   fireEvent.changeText(screen.getByLabelText('Search liked updates'), 'paris');
   await screen.findByText('Nothing found');
+});
+
+test('product news whose answer was lost goes out once, also when it is sent again after a restart', async () => {
+  await renderApp({ as: await server.staff(), url: '/staff/news' });
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Only once');
+  fireEvent.changeText(screen.getByLabelText('Text'), 'Captions are here.');
+  await server.addFault({ fault: 'drop-answer', match: 'POST .*/announcements', times: 1 });
+  await press('button', 'Send news');
+  await press('button', 'Send');
+  await screen.findByText(/^Can't reach the server/);
+  killApp();
+
+  await renderApp({ url: '/staff/news' });
+  await press('button', 'Send news');
+  await press('button', 'Send');
+  await screen.findByRole('heading', { name: 'Only once' });
+  expect(await server.sql('select title from announcements')).toEqual([{ title: 'Only once' }]);
 });
