@@ -12,7 +12,8 @@ function roomsOf(viewer: Viewer): string[] {
 }
 
 async function activeViewer(ctx: Context, socket: Socket): Promise<Viewer> {
-  const viewer = await authenticate(ctx, String(socket.handshake.auth.token));
+  const { token } = socket.handshake.auth;
+  const viewer = await authenticate(ctx, typeof token === 'string' ? token : '');
   if (viewer.status !== 'active') throw new Refusal('suspended', 'This account is suspended.');
   return viewer;
 }

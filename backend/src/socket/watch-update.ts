@@ -1,4 +1,4 @@
-import { idSchema, WATCH_UPDATE } from '@founder-video/contract';
+import { idSchema, WATCH_UPDATE, type ErrorBody } from '@founder-video/contract';
 import type { Socket } from 'socket.io';
 import { rooms } from './realtime';
 
@@ -8,10 +8,22 @@ import { rooms } from './realtime';
  */
 export function letWatchUpdates(socket: Socket): void {
   let room: string | undefined;
-  socket.on(WATCH_UPDATE, (updateId: unknown) => {
+
+  function watch(updateId: unknown): ErrorBody | null {
+    const { data: id, error } = idSchema.nullable().safeParse(updateId);
+    if (error) return { code: 'invalid', message: error.issues[0]!.message };
     if (room) void socket.leave(room);
-    const id = idSchema.safeParse(updateId).data;
-    room = id && rooms.update(id);
+    room = id ? rooms.update(id) : undefined;
     if (room) void socket.join(room);
+    return null;
+  }
+
+  socket.onAny((event: unknown, ...args: unknown[]) => {
+    const refusal =
+      event === WATCH_UPDATE
+        ? watch(args[0])
+        : { code: 'not_found', message: `The only event to send is ${WATCH_UPDATE}.` };
+    const acknowledge = args.at(-1);
+    if (typeof acknowledge === 'function') acknowledge(refusal);
   });
 }

@@ -4,14 +4,19 @@ import { expect } from 'bun:test';
 /** Calls the contract's routes by name, and holds every answer to the contract. */
 export function callerFor(url, token?) {
   /** Answers `{ status, body, headers, text }`, whatever the status. */
-  async function attempt(name, { params, query, body, form } = {}) {
+  async function attempt(name, { params, query, body, form, headers } = {}) {
     const route = routes[name];
-    const search = new URLSearchParams(Object.entries(query ?? {}).filter(([, v]) => v != null));
+    const search = new URLSearchParams(
+      Object.entries(query ?? {}).flatMap(([key, value]) =>
+        [value ?? []].flat().map((one) => [key, one]),
+      ),
+    );
     const response = await fetch(`${url}/api${pathOf(route, params)}?${search}`, {
       method: route.method.toUpperCase(),
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
         ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...headers,
       },
       body: form ?? JSON.stringify(body),
     });
