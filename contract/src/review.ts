@@ -99,7 +99,11 @@ export const reviewRoutes = {
     path: '/staff/captions',
     summary: 'Read a WebVTT or SRT file into captions for a draft',
     fileField: 'file',
-    response: z.object({ captions: z.array(captionCueSchema) }),
+    response: z.object({
+      captions: z.array(captionCueSchema),
+      /** What to check before saving them, fit to show. */
+      warning: z.string().nullable(),
+    }),
   },
   sendForApproval: {
     method: 'post',
