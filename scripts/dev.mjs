@@ -1,8 +1,6 @@
 import { networkInterfaces } from 'node:os';
-import { installPackages } from './lib/install.mjs';
+import { DEMO_COMMAND, prepareDemo } from './lib/demo.mjs';
 import { announce, main, run, start } from './lib/run.mjs';
-import { requirePrograms } from './lib/system-programs.mjs';
-import { buildWeb } from './lib/web-build.mjs';
 
 const port = process.env.PORT ?? '4000';
 
@@ -12,15 +10,11 @@ function localNetworkAddress() {
 }
 
 await main(async () => {
-  await installPackages();
-  await requirePrograms('ffmpeg').catch((error) => {
-    announce(`Everything but video uploads will work. ${error.message}`);
-  });
   // Mailed links and invitations open the web app on the server's own address.
-  await buildWeb();
+  await prepareDemo();
 
   announce('Starting the demo server and Metro. Anyone on this network can open the demo.');
-  const server = start('bun', ['backend/src/cli.ts', 'demo'], {
+  const server = start(...DEMO_COMMAND, {
     env: {
       HOST: '0.0.0.0',
       PORT: port,
