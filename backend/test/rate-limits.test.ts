@@ -1,4 +1,5 @@
 import { expect, test } from 'bun:test';
+import { signIn } from '../src/services/auth.service';
 import { useServer } from './support/server';
 
 const server = useServer({ env: { RATE_LIMIT_SCALE: '1' } });
@@ -21,11 +22,22 @@ test('one address has room for 60 sign-ups an hour, and is then told the limit',
 
 test('ten wrong passwords pause one account and not its neighbour', async () => {
   const [target, neighbour] = [await server.investor(), await server.investor()];
-  const signIn = ({ email }, password) =>
+  const attempt = ({ email }, password) =>
     server.visitor.attempt('signIn', { body: { email, password } });
-  expect(await statusesOf(10, () => signIn(target, 'a wrong guess'))).toEqual([401]);
-  expect((await signIn(target, target.password)).status).toBe(429);
-  expect((await signIn(neighbour, neighbour.password)).status).toBe(200);
+  expect(await statusesOf(10, () => attempt(target, 'a wrong guess'))).toEqual([401]);
+  expect((await attempt(target, target.password)).status).toBe(429);
+  expect((await attempt(neighbour, neighbour.password)).status).toBe(200);
+});
+
+test('a right guess is refused when ten wrong ones land while it is being checked', async () => {
+  const { email, password } = await server.investor();
+  const real = server.ctx.limiter;
+  async function check(name, who) {
+    await real.check(name, who);
+    for (let n = 0; n < 10; n++) await real.consume(name, who);
+  }
+  const guess = signIn({ ...server.ctx, limiter: { check } }, email, password);
+  await expect(guess).rejects.toMatchObject({ kind: 'rate_limited' });
 });
 
 test('link requests are limited alike for known and unknown addresses', async () => {

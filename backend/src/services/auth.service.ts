@@ -52,6 +52,8 @@ export async function signIn(ctx: Context, email: string, password: string): Pro
   const user = await findByEmail(ctx, email);
   const matches = await bcrypt.compare(password, user?.passwordHash ?? UNMATCHABLE_HASH);
   if (user && matches && Buffer.byteLength(password) <= LIMITS.passwordMaxBytes) {
+    // Again, since guesses sent together all pass the first check.
+    await ctx.limiter.check('wrongPassword', email);
     return startSession(ctx, user);
   }
   await ctx.limiter.consume('wrongPassword', email);
