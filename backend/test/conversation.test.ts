@@ -1,12 +1,11 @@
-import { LIMITS, READ_ONLY_REASONS } from '@founder-video/contract';
+import { LIMITS } from '@founder-video/contract';
 import { describe, expect, test } from 'bun:test';
 import { eq } from 'drizzle-orm';
-import { conversations, messages, startups } from '../src/db/schema';
+import { conversations, messages } from '../src/db/schema';
 import { about, draft, drained, openConversation, unreadOf } from './support/messaging';
 import { useServer } from './support/server';
 
 const server = useServer();
-const close = (person) => person.call('closeAccount', { body: { confirm: 'CLOSE' } });
 const pushedTo = (id) =>
   server.pushes.filter((push) => push.payload.subjectId === id).map((push) => push.userId);
 
@@ -184,109 +183,6 @@ describe('reading', () => {
     }
     expect(await textsFor(founder)).toEqual(['Hello']);
     expect(await unreadOf(founder)).toBe(1);
-  });
-});
-
-describe('revealing a name', () => {
-  const reveal = (investor, id, nameRevealed) =>
-    investor.attempt('setNameRevealed', about(id, { nameRevealed }));
-  const rename = (investor, displayName) => investor.call('updateMe', { body: { displayName } });
-  const titleFor = async (founder, id) => (await founder.call('getConversation', about(id))).title;
-
-  test('it needs a name, holds for one conversation, and can be taken back', async () => {
-    const { founder, investor, id } = await openConversation(server);
-    const other = await server.founderOf(await server.startup());
-    await investor.call('messageStartup', about(other.startupId, draft('Hello')));
-    const socket = await founder.listen();
-
-    expect((await reveal(investor, id, true)).body.fields).toHaveProperty('displayName');
-    await rename(investor, 'Greta Lind');
-    expect(await titleFor(founder, id)).toBe('Investor · DE');
-
-    expect((await reveal(investor, id, true)).body.investorLabel).toBe('Greta Lind');
-    expect(await titleFor(founder, id)).toBe('Greta Lind');
-    expect(JSON.stringify(await other.all('listConversations'))).not.toContain('Greta');
-    expect(JSON.stringify(await founder.all('listMessages', about(id)))).not.toContain('Greta');
-
-    await reveal(investor, id, false);
-    expect(JSON.stringify(await founder.all('listConversations'))).not.toContain('Greta');
-    expect((await drained(server, founder, socket)).heard('conversation:changed')).toEqual([
-      { conversationId: id },
-      { conversationId: id },
-    ]);
-  });
-
-  test('a rename is heard only where the name is revealed, and an emptied name hides for good', async () => {
-    const { founder, investor, id } = await openConversation(server, { displayName: 'Greta' });
-    const other = await server.founderOf(await server.startup());
-    await investor.call('messageStartup', about(other.startupId, draft('Hello')));
-    await reveal(investor, id, true);
-    const [socket, otherSocket] = await Promise.all([founder.listen(), other.listen()]);
-
-    await rename(investor, 'Greta');
-    expect((await drained(server, founder, socket)).heard('conversation:changed')).toEqual([]);
-    await rename(investor, 'Greta Lind');
-    await socket.next('conversation:changed');
-    expect(await titleFor(founder, id)).toBe('Greta Lind');
-
-    await rename(investor, '');
-    await socket.next('conversation:changed', 2);
-    await rename(investor, 'Another Name');
-    expect(await titleFor(founder, id)).toBe('Investor · DE');
-    expect((await drained(server, other, otherSocket)).heard('conversation:changed')).toEqual([]);
-  });
-
-  test("closing the account takes the conversation off an open founder's screen", async () => {
-    const { founder, investor, id } = await openConversation(server, { displayName: 'Greta' });
-    await reveal(investor, id, true);
-    const socket = await founder.listen();
-    await close(investor);
-
-    expect(await socket.next('conversation:changed')).toEqual({ conversationId: id });
-    expect((await founder.attempt('getConversation', about(id))).status).toBe(404);
-    expect([await founder.all('listConversations'), await unreadOf(founder)]).toEqual([[], 0]);
-  });
-});
-
-describe('read-only threads', () => {
-  test('a suspended startup keeps its history and its team chat, and a name can still be hidden', async () => {
-    const thread = await openConversation(server, { displayName: 'Greta' });
-    const { startup, founder, investor, id } = thread;
-    await investor.call('setNameRevealed', about(id, { nameRevealed: true }));
-    await server.ctx.db
-      .update(startups)
-      .set({ status: 'suspended' })
-      .where(eq(startups.id, startup.id));
-
-    for (const person of [investor, founder]) {
-      expect((await thread.trySay(person)).body.message).toBe(READ_ONLY_REASONS.unavailable);
-      expect(await thread.textsFor(person)).toEqual(['Hello']);
-    }
-    expect(
-      await investor.call('setNameRevealed', about(id, { nameRevealed: false })),
-    ).toMatchObject({ readOnly: 'unavailable', nameRevealed: false, posterUrl: null });
-    const chat = await founder.call('getTeamChat');
-    await founder.call('sendMessage', about(chat.id, draft('Why?')));
-    const stranger = await server.investor();
-    const first = await stranger.attempt('messageStartup', about(startup.id, draft('Hi')));
-    expect([
-      first.status,
-      (await stranger.attempt('getStartupThread', about(startup.id))).status,
-    ]).toEqual([404, 404]);
-  });
-
-  test('founders who close their accounts take their messages with them', async () => {
-    const { founder, cofounder, investor, id, say, trySay } = await openConversation(server);
-    await say(founder, 'Goodbye');
-    await close(founder);
-    await close(cofounder);
-
-    expect(await investor.call('getConversation', about(id))).toMatchObject({
-      readOnly: 'no_founders',
-      unreadCount: 0,
-      lastMessage: { text: 'Hello', mine: true },
-    });
-    expect((await trySay(investor)).body.message).toBe(READ_ONLY_REASONS.no_founders);
   });
 });
 

@@ -17,6 +17,3 @@ export const serverEvents = {
 
 export type ServerEventName = keyof typeof serverEvents;
 export type ServerEvent<N extends ServerEventName> = z.output<(typeof serverEvents)[N]>;
-
-/** The listener map that socket.io takes as a type argument. */
-export type ServerEvents = { [N in ServerEventName]: (payload: ServerEvent<N>) => void };

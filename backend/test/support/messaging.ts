@@ -49,3 +49,5 @@ export async function drained(server, person, socket) {
   await socket.next('push', count + 1);
   return socket;
 }
+
+export const close = (person) => person.call('closeAccount', { body: { confirm: 'CLOSE' } });
