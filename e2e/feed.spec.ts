@@ -1,11 +1,9 @@
 import { WORDING } from '@founder-video/contract';
-import { randomUUID } from 'node:crypto';
 import { enterPasscode, expect, expectAccessible, test } from './support';
+import { button } from './support/controls';
+import { at, written } from './support/scenes';
 
-const at = ({ id }, body?) => ({ params: { id }, body });
-const written = (text) => ({ clientId: randomUUID(), text });
 const post = (founder, text) => founder.call('postUpdate', { body: written(text) });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const tab = (page, name) => page.getByRole('tab', { name });
 const text = (page, words) => page.getByText(words, { exact: true }).filter({ visible: true });
 

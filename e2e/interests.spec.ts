@@ -1,11 +1,9 @@
 import { enterPasscode, expect, expectAccessible, test as base } from './support';
+import { button, closeSheet, radio, tab } from './support/controls';
+import { at } from './support/scenes';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
-const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 const rows = (page) => page.getByTestId('interests').getByRole('link');
 const row = (page, name) => page.getByTestId('interests').getByRole('link', { name });
-const at = ({ id }, body?) => ({ params: { id }, body });
 
 // Recycled rows are in no particular order in the page, so they are read by their position.
 const namesInOrder = (page) =>
@@ -14,11 +12,6 @@ const namesInOrder = (page) =>
       .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
       .map((link) => link.ariaLabel.split(',')[0]),
   );
-
-async function closeSheet(page, name) {
-  await button(page, name).click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
 
 const test = base.extend({
   /** Makes startups that leave Discover again after the test, since other tests share the server. */

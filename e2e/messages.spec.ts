@@ -1,16 +1,15 @@
 import type { Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
 import { enterPasscode, expect, expectAccessible, test } from './support';
+import { button, heading } from './support/controls';
+import { at, written } from './support/scenes';
 
 const composer = (page: Page) => page.getByRole('textbox', { name: 'Write a message' });
 const thread = (page: Page) => page.getByTestId('messages');
-const title = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
 async function write(page: Page, text: string) {
   await composer(page).fill(text);
-  await press(page, 'Send');
+  await button(page, 'Send').click();
 }
 
 async function meet(server) {
@@ -20,10 +19,9 @@ async function meet(server) {
 
 async function converse(server) {
   const people = await meet(server);
-  const message = (id, text) => ({ params: { id }, body: { clientId: randomUUID(), text } });
-  const first = await people.investor.call('messageStartup', message(people.startup.id, 'Hello'));
+  const first = await people.investor.call('messageStartup', at(people.startup, written('Hello')));
   const id = first.conversationId;
-  const say = (person, text) => person.call('sendMessage', message(id, text));
+  const say = (person, text) => person.call('sendMessage', at({ id }, written(text)));
   return { ...people, id, url: `/conversations/${id}`, say };
 }
 
@@ -44,7 +42,7 @@ test('Acceptance check 4: Anonymous messaging', async ({ openApp, server }) => {
   await expect(founder.getByRole('tab', { name: 'Messages, 1 new' })).toBeVisible();
   await expectAccessible(founder);
   await founder.getByRole('link', { name: /^Investor · DE, .*How many hours.*, 1 unread/ }).click();
-  await expect(title(founder, 'Investor · DE')).toBeVisible();
+  await expect(heading(founder, 'Investor · DE')).toBeVisible();
   await expect(thread(founder)).toContainText('Small firms lose hours to paperwork.');
   await expect(thread(investor)).toContainText('Seen');
   await write(founder, 'About six a week.');
@@ -53,15 +51,15 @@ test('Acceptance check 4: Anonymous messaging', async ({ openApp, server }) => {
 
   await reveal.click();
   await investor.getByRole('textbox', { name: 'Display name' }).fill('Greta Lind');
-  await expect(title(founder, 'Investor · DE')).toBeVisible();
-  await press(investor, 'Reveal');
-  await expect(title(founder, 'Greta Lind')).toBeVisible();
+  await expect(heading(founder, 'Investor · DE')).toBeVisible();
+  await button(investor, 'Reveal').click();
+  await expect(heading(founder, 'Greta Lind')).toBeVisible();
   await expect(reveal).toHaveText(/Founders see you as Greta Lind$/);
   await expectAccessible(founder);
   expect(await stored(founder)).not.toMatch(/Greta|How many hours/);
 
   await reveal.click();
-  await expect(title(founder, 'Investor · DE')).toBeVisible();
+  await expect(heading(founder, 'Investor · DE')).toBeVisible();
   await expect(founder.locator('body')).not.toContainText('Greta');
 });
 
@@ -73,9 +71,9 @@ test('a blocked investor is refused and keeps the text, which goes through once 
   const founder = await openApp({ as: people.founder, url });
   const investor = await openApp({ as: people.investor, url });
 
-  await press(founder, 'Conversation options');
-  await press(founder, 'Block this investor');
-  await press(founder, 'Block');
+  await button(founder, 'Conversation options').click();
+  await button(founder, 'Block this investor').click();
+  await button(founder, 'Block').click();
   await expect(founder.getByText('You have blocked this conversation.')).toBeVisible();
   await expect(founder.getByText('Hello')).toBeHidden();
 
@@ -83,17 +81,17 @@ test('a blocked investor is refused and keeps the text, which goes through once 
   await expect(thread(investor).getByRole('alert')).toContainText("You can't message this person.");
   await expect(thread(investor)).toContainText('Are you there?');
 
-  await press(founder, 'Back');
+  await button(founder, 'Back').click();
   await founder.getByRole('tab', { name: 'Settings' }).click();
-  await press(founder, 'Blocked users');
+  await button(founder, 'Blocked users').click();
   await expect(founder.getByText('From a conversation')).toBeVisible();
   await expectAccessible(founder);
-  await press(founder, 'Unblock');
+  await button(founder, 'Unblock').click();
   await founder.getByRole('dialog').getByRole('button', { name: 'Unblock' }).click();
   await expect(founder.getByText('Nobody is blocked')).toBeVisible();
 
-  await press(investor, 'Retry');
-  await press(founder, 'Back');
+  await button(investor, 'Retry').click();
+  await button(founder, 'Back').click();
   await founder.getByRole('tab', { name: /^Messages/ }).click();
   await expect(founder.getByRole('link', { name: /Are you there\?, \d unread/ })).toBeVisible();
 });

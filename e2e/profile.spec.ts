@@ -1,20 +1,9 @@
 import { enterPasscode, expect, expectAccessible, test } from './support';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const tab = (page, name) => page.getByRole('tab', { name, exact: true });
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+import { button, heading, holdBack, tab } from './support/controls';
 
 async function firstStartup(person) {
   const { items } = await person.call('discover');
   return person.call('getStartup', { params: { id: items[0].id } });
-}
-
-/** Holds back the matching requests until the returned function is called. */
-async function holdBack(page, pattern) {
-  let release;
-  const released = new Promise((resolve) => (release = resolve));
-  await page.route(pattern, (route) => released.then(() => route.continue()));
-  return release;
 }
 
 test('a profile opens from its card before the server answers, and can be read section by section', async ({

@@ -21,9 +21,9 @@ function paperTheme(scheme: Scheme): MD3Theme {
       onSurfaceVariant: ours.muted,
       outline: ours.line,
       error: ours.danger,
-      inverseSurface: ours.soft,
-      inverseOnSurface: ours.ink,
-      inversePrimary: ours.accent,
+      inverseSurface: ours.ink,
+      inverseOnSurface: ours.page,
+      inversePrimary: ours.page,
     },
   };
 }

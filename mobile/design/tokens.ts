@@ -26,7 +26,7 @@ export const typeScale = {
 } as const;
 
 /** How far text follows the phone's text size. What is large already, or never scrolls, grows less. */
-export const textScaleLimits = { content: 2, title: 1.6, pinned: 1.4, tabs: 1.2 } as const;
+export const textScaleLimits = { content: 2, title: 1.6, pinned: 1.4, tabBar: 1.1 } as const;
 
 export const radii = { control: 14, card: 20, sheet: 24 } as const;
 

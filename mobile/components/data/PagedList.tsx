@@ -4,6 +4,8 @@ import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 
 import { RefreshControl } from 'react-native';
 import { useColors } from '@/design/theme';
 import type { PagedQuery } from '@/hooks/useRouteQuery';
+import { messageOf } from '@/services/apiError';
+import { toast } from '@/store/overlay';
 import { loadNextPage, NextPageState } from './NextPage';
 import { QueryState } from './QueryState';
 
@@ -40,7 +42,11 @@ export function PagedList<Item>({
   useImperativeHandle(ref, () => listRef.current as FlashListRef<Item>);
 
   function refresh() {
-    void query.refetch().finally(() => setIsPulled(false));
+    // The old rows stay, so a failure would otherwise pass for "nothing new".
+    query
+      .refetch({ throwOnError: true })
+      .catch((error) => toast(`Couldn't refresh. ${messageOf(error)}`))
+      .finally(() => setIsPulled(false));
     setIsPulled(true);
     onPull?.();
   }

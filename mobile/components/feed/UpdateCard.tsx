@@ -1,7 +1,7 @@
 import type { Update } from '@founder-video/contract';
 import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
-import { Avatar, IconButton, LinkedText, Tap, Text } from '@/components/ui';
+import { Avatar, Byline, IconButton, LinkedText, Tap, Text } from '@/components/ui';
 import { cn } from '@/design/cn';
 import { absoluteUrl } from '@/services/serverAddress';
 import { timeAgo } from '@/utils/dates';
@@ -30,21 +30,19 @@ export function UpdateCard({
   const { startup } = update;
   const openMenu = () => onMenu(update);
   const open = whole ? undefined : () => router.push(`/update/${update.id}`);
-  const byline = `${update.author} · ${timeAgo(update.createdAt)}`;
+  const when = timeAgo(update.createdAt);
   const heading = (
     <>
       <Avatar
         uri={startup.posterUrl && absoluteUrl(startup.posterUrl)}
-        name={startup.name}
+        icon="rocket-outline"
         size={40}
       />
       <View className="flex-1">
-        <Text weight="bold" numberOfLines={1}>
+        <Text weight="bold" numberOfLines={2}>
           {startup.name}
         </Text>
-        <Text variant="detail" tone="muted" numberOfLines={2}>
-          {byline}
-        </Text>
+        <Byline author={update.author} when={when} />
       </View>
     </>
   );
@@ -56,7 +54,7 @@ export function UpdateCard({
         {linksToProfile ? (
           <Tap
             role="link"
-            aria-label={`${startup.name}, ${byline}`}
+            aria-label={`${startup.name}, ${update.author} · ${when}`}
             onPress={() => router.push(`/startups/${startup.id}`)}
             className={headingClass}
           >

@@ -1,11 +1,12 @@
 import type { Interest, InterestList, InterestSort } from '@founder-video/contract';
 import { router } from 'expo-router';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback } from 'react';
 import { PagedList } from '@/components/data/PagedList';
 import { EmptyState, type EmptyStateProps } from '@/components/ui';
 import { useInterests } from '@/hooks/useInterests';
 import { InterestRow } from './InterestRow';
 import { InterestRowsSkeleton } from './InterestRowsSkeleton';
+import { ListCaption } from './ListCaption';
 
 const action = { label: 'Discover startups', onPress: () => router.navigate('/discover') };
 
@@ -25,7 +26,7 @@ const EMPTY: Record<InterestList, EmptyStateProps> = {
   funding: {
     icon: 'hand-left-outline',
     title: 'No interest signalled yet',
-    message: `"I'd fund this" is non-binding, and founders see only a total.`,
+    message: "“I'd fund this” is non-binding, and founders see only a total.",
     action,
   },
   noted: {
@@ -45,11 +46,11 @@ interface InterestRowsProps {
   list: InterestList;
   sort: InterestSort;
   q: string;
-  heading: ReactElement;
+  onOpenNotes?: () => void;
   onEdit: (row: Interest) => void;
 }
 
-export function InterestRows({ list, sort, q, heading, onEdit }: InterestRowsProps) {
+export function InterestRows({ list, sort, q, onOpenNotes, onEdit }: InterestRowsProps) {
   const { query, rows } = useInterests(list, sort, q);
   const renderItem = useCallback(
     ({ item }: { item: Interest }) => <InterestRow row={item} list={list} onEdit={onEdit} />,
@@ -62,7 +63,13 @@ export function InterestRows({ list, sort, q, heading, onEdit }: InterestRowsPro
       items={rows}
       renderItem={renderItem}
       keyboardDismissMode="on-drag"
-      ListHeaderComponent={heading}
+      ListHeaderComponent={
+        <ListCaption
+          list={list}
+          sort={rows.length > 0 ? sort : undefined}
+          onOpenNotes={onOpenNotes}
+        />
+      }
       skeleton={<InterestRowsSkeleton />}
       empty={<EmptyState {...EMPTY[list]} />}
     />

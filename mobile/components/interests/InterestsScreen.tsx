@@ -9,7 +9,6 @@ import { useSavedLists } from '@/hooks/useInterests';
 import { useLikedUpdates } from '@/hooks/useUpdates';
 import { EditSheet } from './EditSheet';
 import { InterestRows } from './InterestRows';
-import { ListCaption } from './ListCaption';
 import { SortSheet } from './SortSheet';
 
 const TYPING_PAUSE_MS = 200;
@@ -102,13 +101,7 @@ export function InterestsScreen() {
           sort={sort}
           q={q}
           onEdit={edit}
-          heading={
-            <ListCaption
-              list={list}
-              sort={sort}
-              onOpenNotes={search ? undefined : () => setSearch({ text: '', autoFocus: false })}
-            />
-          }
+          onOpenNotes={search ? undefined : () => setSearch({ text: '', autoFocus: false })}
         />
       )}
       <SortSheet visible={sheet === 'sort'} onClose={closeSheet} sort={sort} onChange={setSort} />

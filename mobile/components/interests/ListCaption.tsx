@@ -16,15 +16,16 @@ const SCOPES: Partial<Record<InterestList, string>> = { noted: 'Your notes', all
 
 interface ListCaptionProps {
   list: InterestList;
-  sort: InterestSort;
+  /** Left out while there are no rows to be in any order. */
+  sort?: InterestSort;
   onOpenNotes?: () => void;
 }
 
 export function ListCaption({ list, sort, onOpenNotes }: ListCaptionProps) {
-  const order = sort === 'date' ? BY_DATE[list] : SORTS[sort].detail;
+  const order = sort === 'date' ? BY_DATE[list] : sort && SORTS[sort].detail;
   return (
-    <View className="-mb-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 px-4">
-      <Text variant="detail" tone="muted" className="max-w-full py-3">
+    <View className="-mb-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 px-4 content-center">
+      <Text variant="detail" tone="muted" className="max-w-full">
         {[SCOPES[list], order].filter(Boolean).join(' · ')}
       </Text>
       {onOpenNotes && (

@@ -48,22 +48,22 @@ export function StanceControls({ stance, change }: StanceControl) {
         onValueChange={(isOn) => changeWithUndo({ kind: isOn ? 'follow' : 'unfollow' })}
       />
       <Divider />
-      <View className="flex-row flex-wrap items-center justify-between py-1.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 py-1.5">
         <Text weight="semibold">Rating</Text>
-        <View className="-mr-2">
+        <View className="-mx-2">
           <StarPicker stance={stance} change={changeWithUndo} size={26} />
         </View>
       </View>
       <Divider />
       <View className="gap-1 pb-3 pt-1">
-        <View className="min-h-11 flex-row flex-wrap items-center justify-between">
+        <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
           <Text weight="semibold">I&apos;d fund this</Text>
           {stance.level !== null && (
             <Button
               label={isActive ? 'Withdraw' : 'Remove from list'}
               variant="dangerGhost"
               size="sm"
-              className="-mr-4"
+              className="-mx-4"
               onPress={() => changeWithUndo({ kind: isActive ? 'withdraw' : 'forgetInterest' })}
             />
           )}

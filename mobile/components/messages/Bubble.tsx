@@ -2,7 +2,7 @@ import { WORDING, type Message } from '@founder-video/contract';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { OutboxStatus } from '@/components/data/OutboxStatus';
-import { Icon, IconButton, LinkedText, Text } from '@/components/ui';
+import { Byline, Icon, IconButton, LinkedText, Text } from '@/components/ui';
 import { cn } from '@/design/cn';
 import { clockTime } from '@/utils/dates';
 import type { ThreadRow } from '@/utils/threadRows';
@@ -24,9 +24,7 @@ export const Bubble = memo(function Bubble(props: BubbleProps) {
   const isOthers = message !== undefined && !message.mine;
   const isFilled = !isOthers && !isRefused;
   const quietTone = isFilled ? 'onAccent' : isOutgoing ? 'secondary' : 'muted';
-  const details = unsent
-    ? [WORDING.pending]
-    : [isOthers && message.author, clockTime(createdAt), showsSeen && 'Seen'];
+  const when = unsent ? WORDING.pending : `${clockTime(createdAt)}${showsSeen ? ' · Seen' : ''}`;
   const openMenu = message && (() => onMenu?.(message));
 
   return (
@@ -61,13 +59,12 @@ export const Bubble = memo(function Bubble(props: BubbleProps) {
           {!isRefused && (
             <View className="flex-row items-center justify-end gap-1">
               {unsent && <Icon name="time-outline" size={12} tone={quietTone} />}
-              <Text
-                variant="detail"
+              <Byline
+                author={isOthers ? message.author : null}
+                when={when}
                 tone={quietTone}
-                className="shrink text-right text-[11px] leading-4"
-              >
-                {details.filter(Boolean).join(' · ')}
-              </Text>
+                className="justify-end"
+              />
             </View>
           )}
         </Pressable>

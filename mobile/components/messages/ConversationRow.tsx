@@ -1,7 +1,7 @@
 import { WORDING, type Thread } from '@founder-video/contract';
 import { router, type Href } from 'expo-router';
 import { View } from 'react-native';
-import { Icon, Tap, Text, type Tone } from '@/components/ui';
+import { CountBadge, countLabel, Icon, Tap, Text, type Tone } from '@/components/ui';
 import { useMessageDraft, useUnsentMessages } from '@/hooks/useMessageDraft';
 import { useUser } from '@/store/session';
 import { clockTime, dayLabel } from '@/utils/dates';
@@ -47,7 +47,6 @@ export function ConversationRow({ thread, address, href }: ConversationRowProps)
   const { title, lastMessage, readOnly, unreadCount = 0 } = thread;
   const { lead, tone = 'muted', text } = usePreview(thread, address);
   const time = lastMessage && timeLabel(lastMessage.createdAt);
-  const count = unreadCount > 99 ? '99+' : unreadCount;
   const isUnread = unreadCount > 0;
   const preview = oneLine(text.slice(0, 200));
   // In the order shown, so that voice control finds the row by its visible words.
@@ -56,53 +55,51 @@ export function ConversationRow({ thread, address, href }: ConversationRowProps)
     time,
     lead,
     preview,
-    isUnread && `${count} unread`,
+    isUnread && `${countLabel(unreadCount)} unread`,
     readOnly && 'read-only',
   ];
 
   return (
-    <Tap
-      role="link"
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => router.push(href)}
-      className="flex-row items-center gap-3 px-4"
-    >
-      <ThreadAvatar thread={thread} size={52} />
-      <View className="min-h-[78px] flex-1 justify-center gap-0.5 border-b border-line py-3">
-        <View className="flex-row items-center gap-1.5">
-          <Text weight="bold" numberOfLines={1} className="shrink">
-            {title}
-          </Text>
-          {thread.nameRevealed && <Icon name="eye-outline" size={15} tone="accent" />}
-          {readOnly && <Icon name="lock-closed-outline" size={14} tone="muted" />}
-          <Text
-            variant="detail"
-            tone={isUnread ? 'accent' : 'muted'}
-            className="ml-auto shrink-0 pl-1"
-          >
-            {time}
-          </Text>
-        </View>
-        <View className="flex-row items-center gap-3">
-          <Text
-            variant="small"
-            tone={isUnread ? 'ink' : 'muted'}
-            weight={isUnread ? 'semibold' : 'regular'}
-            numberOfLines={1}
-            className="flex-1"
-          >
-            {lead && <Text variant="small" tone={tone}>{`${lead}: `}</Text>}
-            {preview}
-          </Text>
-          {isUnread && (
-            <View className="min-h-5 min-w-5 items-center justify-center rounded-full bg-accent px-1.5">
-              <Text variant="detail" weight="bold" tone="onAccent">
-                {count}
+    <View className="justify-center">
+      <Tap
+        role="link"
+        aria-label={spoken.filter(Boolean).join(', ')}
+        onPress={() => router.push(href)}
+        className="pl-20 pr-4"
+      >
+        <View className="min-h-[78px] justify-center gap-0.5 border-b border-line py-3">
+          {/* The time moves below a title that needs the whole line. */}
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <View className="max-w-full flex-row items-center gap-1.5">
+              <Text weight="bold" numberOfLines={2} className="shrink">
+                {title}
               </Text>
+              {thread.nameRevealed && <Icon name="eye-outline" size={15} tone="accent" />}
+              {readOnly && <Icon name="lock-closed-outline" size={14} tone="muted" />}
             </View>
-          )}
+            <Text variant="detail" tone={isUnread ? 'accent' : 'muted'}>
+              {time}
+            </Text>
+          </View>
+          <View className="flex-row items-center gap-3">
+            <Text
+              variant="small"
+              tone={isUnread ? 'ink' : 'muted'}
+              weight={isUnread ? 'semibold' : 'regular'}
+              numberOfLines={2}
+              className="flex-1"
+            >
+              {lead && <Text variant="small" tone={tone}>{`${lead}: `}</Text>}
+              {preview}
+            </Text>
+            <CountBadge count={unreadCount} />
+          </View>
         </View>
+      </Tap>
+      {/* Outside the link, or its initials would count among the link's visible words. */}
+      <View pointerEvents="none" className="absolute left-4">
+        <ThreadAvatar thread={thread} size={52} />
       </View>
-    </Tap>
+    </View>
   );
 }

@@ -43,7 +43,7 @@ export function RevealBar({ thread, isConfirmed }: RevealBarProps) {
           <Text variant="small" weight="semibold">
             Reveal my name
           </Text>
-          <Text variant="detail" tone="muted">
+          <Text variant="detail" tone="muted" numberOfLines={nameRevealed ? 2 : undefined}>
             Founders see you as{' '}
             <Text variant="detail" weight="bold">
               {thread.investorLabel}

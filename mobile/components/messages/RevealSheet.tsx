@@ -32,12 +32,6 @@ export function RevealSheet({ conversationId, startupName, visible, onClose }: R
       onClose={onClose}
       title="Reveal your name?"
       description={`Every founder of ${startupName} will see it in this conversation. Other startups will not.`}
-      footer={
-        <>
-          <SubmitButton form={form} label="Reveal" />
-          <Button label="Stay anonymous" variant="secondary" onPress={onClose} />
-        </>
-      }
     >
       {displayName ? (
         <View className="flex-row items-center gap-3 rounded-control border border-line p-3">
@@ -57,6 +51,11 @@ export function RevealSheet({ conversationId, startupName, visible, onClose }: R
           </Text>
         </View>
       ))}
+      {/* Not pinned, so that on a small phone nobody agrees without passing what it means. */}
+      <View className="gap-2 pt-2">
+        <SubmitButton form={form} label="Reveal" />
+        <Button label="Stay anonymous" variant="secondary" onPress={onClose} />
+      </View>
     </Sheet>
   );
 }

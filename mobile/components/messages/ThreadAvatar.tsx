@@ -11,12 +11,14 @@ interface ThreadAvatarProps {
 /** Every anonymous investor looks the same: a colour of their own would tell them apart. */
 export function ThreadAvatar({ thread, size }: ThreadAvatarProps) {
   const isFounder = useUser().role === 'founder';
+  const founderSees =
+    thread.kind === 'founder_team' ? 'shield-checkmark-outline' : 'person-outline';
   return (
     <Avatar
       size={size}
       uri={thread.posterUrl && absoluteUrl(thread.posterUrl)}
       name={!isFounder || thread.nameRevealed ? thread.title : null}
-      icon={thread.kind === 'founder_team' ? 'shield-checkmark-outline' : 'person-outline'}
+      icon={isFounder ? founderSees : 'rocket-outline'}
     />
   );
 }

@@ -1,5 +1,5 @@
-import { useWindowDimensions, View } from 'react-native';
-import { Icon, Tap, Text } from '@/components/ui';
+import { useWindowDimensions } from 'react-native';
+import { CountBadge, countLabel, Icon, Tap, Text } from '@/components/ui';
 import { textScaleLimits } from '@/design/tokens';
 import type { TabName } from '@/utils/roleRoutes';
 
@@ -26,15 +26,14 @@ interface TabButtonProps {
 export function TabButton({ name, selected, badge = 0, onPress }: TabButtonProps) {
   const { label, icon } = TABS[name];
   const isNarrow = useWindowDimensions().width < 360;
-  const count = badge > 99 ? '99+' : badge;
   const tone = selected ? 'accent' : 'secondary';
   return (
     <Tap
       role="tab"
       aria-selected={selected}
-      aria-label={badge > 0 ? `${label}, ${count} new` : label}
+      aria-label={badge > 0 ? `${label}, ${countLabel(badge)} new` : label}
       onPress={onPress}
-      className="flex-1 items-center justify-center gap-1 px-px"
+      className="flex-1 items-center justify-center gap-1"
     >
       <Icon name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />
       <Text
@@ -44,17 +43,11 @@ export function TabButton({ name, selected, badge = 0, onPress }: TabButtonProps
         numberOfLines={1}
         adjustsFontSizeToFit
         className={isNarrow ? 'text-[10px] leading-4' : 'text-[11px] leading-4'}
-        maxFontSizeMultiplier={textScaleLimits.tabs}
+        maxFontSizeMultiplier={isNarrow ? 1 : textScaleLimits.tabBar}
       >
         {label}
       </Text>
-      {badge > 0 && (
-        <View className="absolute left-1/2 top-1.5 ml-1 h-[18px] min-w-[18px] items-center justify-center rounded-full bg-accent px-1">
-          <Text variant="detail" weight="bold" tone="onAccent" allowFontScaling={false}>
-            {count}
-          </Text>
-        </View>
-      )}
+      <CountBadge count={badge} className="absolute left-1/2 top-1 ml-1" />
     </Tap>
   );
 }

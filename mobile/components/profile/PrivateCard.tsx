@@ -65,7 +65,7 @@ export function PrivateCard({ startup, onOpenInterest }: PrivateCardProps) {
       <Sheet
         visible={isWriting}
         onClose={stopWriting}
-        title={startup.name}
+        title="Your note"
         description="Only you can see it. It is kept in My interests."
         footer={<Button label="Done" onPress={stopWriting} />}
       >

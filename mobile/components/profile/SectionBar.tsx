@@ -18,11 +18,11 @@ export function SectionBar({ sections, chosen, onChoose }: SectionBarProps) {
         options={sections.map((title) => ({ value: title, label: title }))}
         value={chosen}
         onChange={onChoose}
-        className="flex-1 border-b border-line bg-page"
+        className="flex-1 border-b border-line bg-page px-0.5"
         renderTab={(title, selected) => (
           <View
             className={cn(
-              'mx-3 flex-1 items-center justify-center border-b-2 pt-0.5',
+              'mx-2.5 flex-1 items-center justify-center border-b-2 pt-0.5',
               selected ? 'border-accent' : 'border-transparent',
             )}
           >

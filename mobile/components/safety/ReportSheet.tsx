@@ -60,6 +60,11 @@ function ReportForm({ subject, visible, onClose }: ReportFormProps) {
       description={`The platform team will see ${WHAT_STAFF_SEE[targetType]}. Nobody is told who reported it.`}
       footer={<SubmitButton form={form} label="Send report" />}
     >
+      {fieldState.error && (
+        <Text role="alert" variant="small" tone="danger">
+          {fieldState.error.message}
+        </Text>
+      )}
       <View role="radiogroup" aria-label="Reason" className="gap-2">
         {REPORT_REASONS.map((reason) => (
           <RadioRow
@@ -70,11 +75,6 @@ function ReportForm({ subject, visible, onClose }: ReportFormProps) {
           />
         ))}
       </View>
-      {fieldState.error && (
-        <Text role="alert" variant="small" tone="danger">
-          {fieldState.error.message}
-        </Text>
-      )}
       <FormField
         control={form.control}
         name="note"

@@ -12,6 +12,7 @@ export function AboveKeyboard({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      pointerEvents="box-none"
       keyboardVerticalOffset={-bottomInset}
       style={{ flex: 1 }}
     >

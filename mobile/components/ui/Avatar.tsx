@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -20,16 +20,13 @@ const initialsOf = (name: string) =>
     .join('');
 
 export function Avatar({ uri, name, icon = 'person-outline', size = 44 }: AvatarProps) {
-  const square = { width: size, height: size };
   return (
     <View
       aria-hidden
       className="items-center justify-center overflow-hidden rounded-full border border-line bg-raised"
-      style={square}
+      style={{ width: size, height: size }}
     >
-      {uri ? (
-        <Image source={{ uri }} recyclingKey={uri} accessibilityLabel="" style={square} />
-      ) : name ? (
+      {name && !uri ? (
         <Text
           weight="bold"
           tone="accent"
@@ -41,6 +38,15 @@ export function Avatar({ uri, name, icon = 'person-outline', size = 44 }: Avatar
       ) : (
         <Icon name={icon} size={size / 2} tone="muted" />
       )}
+      {/* Over the icon, which shows until the picture has loaded. */}
+      {uri ? (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </View>
   );
 }

@@ -25,7 +25,7 @@ export function Badge({ label, tone = 'accent', icon, className }: BadgeProps) {
   // The outer row keeps the pill as narrow as its label in a column, and centred in a row.
   return (
     <View className={cn('max-w-full flex-row items-center', className)}>
-      <View className={cn('shrink flex-row items-center gap-1 rounded-full px-2.5 py-1', box)}>
+      <View className={cn('shrink flex-row items-center gap-1 rounded-card px-2.5 py-1', box)}>
         {icon && <Icon name={icon} size={12} tone={text} />}
         <Text variant="detail" weight="semibold" tone={text} className="shrink">
           {label}

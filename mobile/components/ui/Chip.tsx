@@ -25,7 +25,7 @@ export function Chip({ label, selected, icon, onPress }: ChipProps) {
       aria-checked={selected}
       aria-label={label}
       onPress={onPress}
-      className="min-h-11 max-w-full justify-center"
+      className="min-h-11 max-w-full justify-center py-1"
     >
       <View
         className={cn(

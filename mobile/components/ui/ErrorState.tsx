@@ -6,7 +6,7 @@ interface ErrorStateProps {
   onRetry?: () => void;
 }
 
-export function ErrorState({ title = 'That didn’t load', message, onRetry }: ErrorStateProps) {
+export function ErrorState({ title = "That didn't load", message, onRetry }: ErrorStateProps) {
   return (
     <EmptyState
       icon="cloud-offline-outline"

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from '@/design/cn';
-import { textScaleLimits } from '@/design/tokens';
 import { goBack } from '@/utils/navigation';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -46,8 +45,8 @@ export function Header({
             <Text
               variant={back ? 'heading' : 'title'}
               aria-level={1}
-              numberOfLines={2}
-              maxFontSizeMultiplier={back ? textScaleLimits.pinned : textScaleLimits.tabs}
+              numberOfLines={back ? 2 : 1}
+              adjustsFontSizeToFit={!back}
             >
               {title}
             </Text>

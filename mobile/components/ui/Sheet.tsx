@@ -1,4 +1,4 @@
-import { useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useId, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from '@/design/cn';
@@ -37,6 +37,8 @@ export function Sheet({
   const hosting = useOverlay((state) => state.sheets.at(-1) === id) && visible;
   // iOS shows one window at a time, so a question takes the place of an open sheet's contents.
   const question = useOverlay((state) => (hosting ? state.question : null));
+  const [heights, setHeights] = useState({ frame: 0, contents: 0 });
+  const overflows = heights.contents > heights.frame + 1;
 
   useEffect(() => {
     if (visible) addSheet(id);
@@ -77,6 +79,10 @@ export function Sheet({
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
+            onLayout={({ nativeEvent: { layout } }) =>
+              setHeights((known) => ({ ...known, frame: layout.height }))
+            }
+            onContentSizeChange={(_, contents) => setHeights((known) => ({ ...known, contents }))}
             contentContainerClassName={cn('gap-3 px-4', footer ? 'pb-2' : 'pb-4')}
           >
             {heading}
@@ -89,7 +95,12 @@ export function Sheet({
           </View>
         )}
         {footer ? (
-          <View className="gap-2 px-4 pb-4 pt-2">
+          <View
+            className={cn(
+              'gap-2 border-t px-4 pb-4 pt-2',
+              overflows ? 'border-line' : 'border-transparent',
+            )}
+          >
             <Pinned>{footer}</Pinned>
           </View>
         ) : null}

@@ -83,7 +83,7 @@ export function SheetFrame({
             aria-hidden
             tabIndex={-1}
             onPress={onClose}
-            className="grow"
+            className="grow web:outline-none"
             style={{ minHeight: insets.top + 24 }}
           />
           <DraggablePanel bottomInset={insets.bottom} onClose={onClose}>

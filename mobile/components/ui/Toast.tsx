@@ -1,5 +1,4 @@
 import { Snackbar } from 'react-native-paper';
-import { useColors } from '@/design/theme';
 import { fonts, radii, sizes, textScaleLimits } from '@/design/tokens';
 import { useIsLocked } from '@/store/lock';
 import { dismissToast, useOverlay } from '@/store/overlay';
@@ -7,7 +6,6 @@ import { dismissToast, useOverlay } from '@/store/overlay';
 export function Toast({ position }: { position: { top: number } | { bottom: number } }) {
   const toast = useOverlay((state) => state.toast);
   const locked = useIsLocked();
-  const { line } = useColors();
   if (!toast || locked) return null;
   return (
     <Snackbar
@@ -25,12 +23,7 @@ export function Toast({ position }: { position: { top: number } | { bottom: numb
         }
       }
       wrapperStyle={{ bottom: 'auto', maxWidth: sizes.column, alignSelf: 'center', ...position }}
-      style={{
-        marginHorizontal: sizes.gutter,
-        borderRadius: radii.control,
-        borderWidth: 1,
-        borderColor: line,
-      }}
+      style={{ marginHorizontal: sizes.gutter, borderRadius: radii.control }}
     >
       {toast.message}
     </Snackbar>
