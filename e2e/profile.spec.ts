@@ -1,5 +1,5 @@
 import { enterPasscode, expect, expectAccessible, test } from './support';
-import { button, heading, holdBack, tab } from './support/controls';
+import { button, closeSheet, heading, holdBack, radio, tab } from './support/controls';
 
 async function firstStartup(person) {
   const { items } = await person.call('discover');
@@ -115,4 +115,32 @@ test('a shared link leads through sign-in to the profile', async ({ openApp, ser
   await expect(heading(page.getByTestId('profile'), name)).toBeVisible();
   await button(page, 'Back').click();
   await expect(page).toHaveURL(/\/discover$/);
+});
+
+test('a report from a profile needs a reason, survives a failure and reaches staff once', async ({
+  openApp,
+  server,
+}) => {
+  const [investor, staff] = [await server.investor(), await server.staff()];
+  const { id, name } = await firstStartup(investor);
+  const page = await openApp({ as: investor, url: `/startups/${id}` });
+  const note = 'The pilot numbers differ from their own site.';
+
+  await button(page, 'Report').click();
+  await page.getByRole('textbox', { name: 'Note (optional)' }).fill(note);
+  await button(page, 'Send report').click();
+  await expect(page.getByText('Choose a reason.')).toBeVisible();
+
+  await server.addFault({ fault: 500, match: 'POST /api/reports', times: 1 });
+  await radio(page, 'Misleading').click();
+  await button(page, 'Send report').click();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await closeSheet(page, 'Send report');
+  await expect(page.getByText('Report sent.')).toBeVisible();
+
+  const filed = (await staff.call('listReports')).items.filter((report) => report.note === note);
+  expect(filed).toMatchObject([
+    { targetType: 'startup', reason: 'misleading', content: { startupName: name } },
+  ]);
+  await staff.call('dismissReport', { params: { id: filed[0].id } });
 });

@@ -1,6 +1,7 @@
 import type { StartupCard } from '@founder-video/contract';
 import { FundInterestSheet } from '@/components/stance/FundInterestSheet';
 import { RatingSheet } from '@/components/stance/RatingSheet';
+import { useCachedCard } from '@/hooks/useCachedRow';
 
 /** Holds its own card, so that an answer never goes to a startup that has slid in meanwhile. */
 export interface StanceQuestion {
@@ -14,7 +15,9 @@ interface StanceSheetsProps {
   onChange: (question: StanceQuestion) => void;
 }
 
-export function StanceSheets({ question: { card, about }, onChange }: StanceSheetsProps) {
+export function StanceSheets({ question, onChange }: StanceSheetsProps) {
+  const { about } = question;
+  const card = useCachedCard(question.card);
   const close = () => onChange({ card, about: null });
   return (
     <>

@@ -34,7 +34,7 @@ function Frame({
     >
       <Avatar icon={isFounder ? 'rocket-outline' : undefined} size={isReply ? 28 : 32} />
       <View className="flex-1 pr-2">
-        <View className="min-h-7 flex-row flex-wrap items-center gap-x-2 pr-9">
+        <View className="min-h-7 flex-row flex-wrap content-center items-center gap-x-2 pr-9">
           <Text variant="small" weight="bold" className="shrink">
             {author}
           </Text>
@@ -102,7 +102,7 @@ export function CommentItem({ row, onMenu, onReply }: CommentItemProps) {
       <LinkedText variant="small" tone="secondary">
         {comment.text}
       </LinkedText>
-      <View className="min-h-11 flex-row flex-wrap items-center">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center">
         <Text variant="detail" tone="muted">
           {timeAgo(comment.createdAt)}
         </Text>

@@ -81,7 +81,7 @@ export const InterestRow = memo(function InterestRow({ row, list, onEdit }: Inte
               {tagline}
             </Text>
           </View>
-          <View className="min-h-7 flex-row flex-wrap items-center gap-x-2 gap-y-1 pr-7">
+          <View className="min-h-7 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1 pr-7">
             {!startup.available && <Badge label={UNAVAILABLE} tone="warning" />}
             <LevelBadge {...stance} />
             <Text variant="detail" tone="muted">
@@ -100,7 +100,7 @@ export const InterestRow = memo(function InterestRow({ row, list, onEdit }: Inte
                 variant="detail"
                 tone="secondary"
                 numberOfLines={2}
-                className="min-w-0 flex-1 text-[13px] leading-[18px]"
+                className="flex-1 text-[13px] leading-[18px]"
               >
                 {note}
               </Text>

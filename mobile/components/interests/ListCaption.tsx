@@ -24,7 +24,7 @@ interface ListCaptionProps {
 export function ListCaption({ list, sort, onOpenNotes }: ListCaptionProps) {
   const order = sort === 'date' ? BY_DATE[list] : sort && SORTS[sort].detail;
   return (
-    <View className="-mb-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 px-4 content-center">
+    <View className="-mb-2 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4">
       <Text variant="detail" tone="muted" className="max-w-full">
         {[SCOPES[list], order].filter(Boolean).join(' · ')}
       </Text>

@@ -56,7 +56,7 @@ export function StanceControls({ stance, change }: StanceControl) {
       </View>
       <Divider />
       <View className="gap-1 pb-3 pt-1">
-        <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
           <Text weight="semibold">I&apos;d fund this</Text>
           {stance.level !== null && (
             <Button

@@ -13,7 +13,7 @@ export function Section({
 }: ProfileSection & { onAsk?: AskAbout }) {
   return (
     <View className="px-4 pb-2 pt-2">
-      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <Text variant="heading">{title}</Text>
         {onAsk && quote ? (
           <Tap

@@ -54,7 +54,7 @@ export function Screen({
             <View className={cn('flex-1', padded && 'px-4')}>{children}</View>
           )}
           {footer ? (
-            <View className="gap-2 border-t border-line px-4 py-3">
+            <View className="gap-2 border-t border-line bg-page px-4 py-3">
               <Pinned>{footer}</Pinned>
             </View>
           ) : null}

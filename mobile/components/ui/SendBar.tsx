@@ -1,12 +1,14 @@
 import { textLength } from '@founder-video/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { cn } from '@/design/cn';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
 
 const COUNTER_FROM = 0.9;
+/** On a small phone the keyboard takes nearly half of the screen. */
+const MOST_OF_SCREEN = 0.16;
 
 interface SendBarProps extends InputProps {
   label: string;
@@ -19,6 +21,7 @@ interface SendBarProps extends InputProps {
 /** A growing text box and its Send button. Longer text is marked rather than cut. */
 export function SendBar({ label, limit, canSend, onSend, ...input }: SendBarProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const maxHeight = useWindowDimensions().height * MOST_OF_SCREEN;
   const length = textLength(input.value);
   const isTooLong = length > limit;
   return (
@@ -42,7 +45,8 @@ export function SendBar({ label, limit, canSend, onSend, ...input }: SendBarProp
             multiline
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            className="max-h-36 px-4 web:[field-sizing:content]"
+            className="px-4 web:[field-sizing:content]"
+            style={{ maxHeight }}
             {...input}
           />
         </View>

@@ -53,7 +53,14 @@ export function Text({ variant = 'body', tone = 'ink', weight, className, ...tex
   return (
     <NativeText
       maxFontSizeMultiplier={isLarge ? Math.min(limit, textScaleLimits.title) : limit}
-      className={cn(variants[variant], tones[tone], weight && weights[weight], className)}
+      // A browser would not let text shrink below its longest word, as a phone does.
+      className={cn(
+        'web:min-w-0',
+        variants[variant],
+        tones[tone],
+        weight && weights[weight],
+        className,
+      )}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...text}
     />
