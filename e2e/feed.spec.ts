@@ -99,14 +99,15 @@ test('Acceptance check 9: Offline comment', async ({ openApp, server }) => {
     await page.reload();
     await enterPasscode(page);
     await expect(text(page, 'Written before a restart')).toBeVisible();
-    await expect(text(page, WORDING.pending)).toBeVisible();
+    // Beside the comment, and beside the like.
+    await expect(text(page, WORDING.pending)).toHaveCount(2);
     await expect(button(page, 'Unlike, 1 like')).toBeVisible();
     expect(await published()).toHaveLength(1);
 
     await page.context().setOffline(true);
     isCut = false;
     await page.context().setOffline(false);
-    await expect(text(page, WORDING.pending)).toBeHidden();
+    await expect(text(page, WORDING.pending)).toHaveCount(0);
     expect(await published()).toEqual(['Written on a plane', 'Written before a restart']);
     await expect.poll(async () => (await founder.call('getUpdate', at(update))).likeCount).toBe(1);
     await expect(page.getByRole('img', { name: '2 comments' })).toBeVisible();
