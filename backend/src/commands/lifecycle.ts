@@ -43,4 +43,8 @@ export function stopOnSignal({ ctx, close }: Process, server?: RunningServer): v
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
   // Bun's own report would print the error's message, which may quote personal data.
   process.on('unhandledRejection', (err) => ctx.log.error({ err }, 'unhandled rejection'));
+  process.on('uncaughtException', (err) => {
+    ctx.log.error({ err }, 'crashed');
+    process.exit(1);
+  });
 }

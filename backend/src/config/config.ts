@@ -1,5 +1,5 @@
 import { createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { accessSync, constants, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { S3Settings } from '../adapters/media-store.s3';
 import { SetupError, type Env } from './env';
@@ -43,16 +43,32 @@ export function productionConfig(env: Env): Config {
     faults.push('ffmpeg is not on the PATH: production needs it and ffprobe to process video.');
   }
   if (faults.length > 0 || !env.APP_SECRET) throw new SetupError(faults.join('\n'));
+  requireWritable(env.DATA_DIR);
   return buildConfig(env, env.APP_SECRET, false);
+}
+
+function requireWritable(dataDir: string): void {
+  try {
+    mkdirSync(dataDir, { recursive: true });
+    accessSync(dataDir, constants.W_OK);
+  } catch (error) {
+    throw new SetupError(`DATA_DIR cannot be written to: ${(error as Error).message}`);
+  }
 }
 
 export const demoConfig = (env: Env): Config =>
   buildConfig(env, env.APP_SECRET ?? savedDemoSecret(env.DATA_DIR), true);
 
+const demoSecretFile = (dataDir: string): string => join(dataDir, 'secret');
+
+/** Whether these settings point at a demo that has run, rather than at production. */
+export const isDemo = (env: Env): boolean =>
+  !env.APP_SECRET && existsSync(demoSecretFile(env.DATA_DIR));
+
 /** Kept beside the data, so that sign-ins survive a restart. */
 function savedDemoSecret(dataDir: string): string {
-  const file = join(dataDir, 'secret');
-  mkdirSync(dataDir, { recursive: true });
+  const file = demoSecretFile(dataDir);
+  requireWritable(dataDir);
   if (!existsSync(file)) writeFileSync(file, randomBytes(32).toString('hex'), { mode: 0o600 });
   return readFileSync(file, 'utf8');
 }

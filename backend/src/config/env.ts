@@ -13,12 +13,19 @@ const EU_COUNTRIES = [
 const address = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be an address such as ${example}` });
 
+const count = (least: number, most: number) =>
+  z.coerce
+    .number({ error: `must be a whole number from ${least} to ${most}` })
+    .int()
+    .min(least)
+    .max(most);
+
 const envSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  PORT: count(0, 65535).default(4000),
   DATA_DIR: z.string().default('.data'),
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/name').optional(),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
+  DATABASE_POOL_SIZE: count(4, 1000).default(10),
   APP_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
   PUBLIC_URL: address(/^https?$/, 'https://app.example.eu').optional(),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host').optional(),
@@ -29,9 +36,9 @@ const envSchema = z.object({
     .toUpperCase()
     .refine((code) => EU_COUNTRIES.includes(code), 'must be the code of an EU country, such as DE')
     .optional(),
-  TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  TRUST_PROXY: count(0, 10).default(0),
   CORS_ORIGIN: z.string().optional(),
-  RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
+  RATE_LIMIT_SCALE: z.coerce.number({ error: 'must be a number above 0' }).positive().default(1),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'silent']).optional(),
   S3_BUCKET: z.string().optional(),
   S3_ENDPOINT: address(/^https?$/, 'https://s3.example.eu').optional(),
@@ -39,6 +46,8 @@ const envSchema = z.object({
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
 });
+
+export const SETTING_NAMES = Object.keys(envSchema.shape);
 
 export type Env = z.infer<typeof envSchema>;
 

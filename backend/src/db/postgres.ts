@@ -3,6 +3,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { SetupError } from '../config/env';
 import type { Logger } from '../utils/log';
+import { checkFitForUse } from './check-database';
 import { migrationsFolder, type Connection, type Database } from './database';
 
 export async function connectPostgres(url: string, size: number, log: Logger): Promise<Connection> {
@@ -15,6 +16,7 @@ export async function connectPostgres(url: string, size: number, log: Logger): P
     throw new SetupError(`PostgreSQL at DATABASE_URL cannot be reached: ${error.message}`);
   });
   try {
+    await checkFitForUse(client);
     await client.query(`select pg_advisory_lock(hashtext('founder-video migrations'))`);
     await migrate(drizzle(client), { migrationsFolder });
   } finally {

@@ -11,7 +11,7 @@ const cluster = useCluster();
 const scratch = scratchFolder();
 
 async function refusalOf(command, settings) {
-  const run = runCommand([command], { PORT: '0', ...settings });
+  const run = runCommand(command.split(' '), { PORT: '0', ...settings });
   expect(await run.exited).toBe(1);
   expect(run.output).not.toMatch(/^\s+at /m);
   return run.output;
@@ -51,6 +51,34 @@ test('production refuses storage outside the EU, a short secret and an unreachab
   const unreachable = await refusalWith({ DATABASE_URL: nowhere });
   expect(unreachable).toContain('cannot be reached');
   expect(unreachable).not.toContain('hidden-password');
+});
+
+test('production refuses a folder that it cannot write to, and a database that is unfit', async () => {
+  const refusalWith = (changes) => refusalOf('worker', { ...cluster.settings, ...changes });
+  const at = (changes) => Object.assign(new URL(cluster.postgres.url), changes).href;
+  await cluster.sql(`create database plain_c template template0 encoding 'UTF8' locale 'C'`);
+  await cluster.sql(`create database latin template template0 encoding 'LATIN1' locale 'C'`);
+  await cluster.sql(`create user guest password 'guest'`);
+  const refusals = await Promise.all([
+    refusalWith({ DATA_DIR: join(import.meta.filename, 'data') }),
+    refusalWith({ DATABASE_URL: at({ pathname: 'plain_c' }) }),
+    refusalWith({ DATABASE_URL: at({ pathname: 'latin' }) }),
+    refusalWith({ DATABASE_URL: at({ username: 'guest', password: 'guest' }) }),
+    refusalWith({ TRUST_PROXY: 'true' }),
+  ]);
+  const causes = [
+    'DATA_DIR cannot be written',
+    'UTF-8 locale',
+    'UTF-8 locale',
+    'must own',
+    'TRUST_PROXY: must be a whole number',
+  ];
+  expect(refusals).toEqual(causes.map((cause) => expect.stringContaining(cause)));
+});
+
+test('invite-staff without the secret is refused, since its link would never work', async () => {
+  const settings = { ...cluster.settings, APP_SECRET: '' };
+  expect(await refusalOf('invite-staff first@example.test', settings)).toContain('APP_SECRET');
 });
 
 test('production has no demo account and no fault injection, and sets security headers', async () => {
