@@ -160,7 +160,7 @@ test("a founder's updates and message screens", async ({ openApp, cast }) => {
 test('inbox, news and notice screens', async ({ openApp, server, cast }) => {
   const staff = await server.staff();
   const desk = await openApp({ as: staff, url: '/inbox' });
-  await shown(desk, 'Tidewrap').waitFor();
+  await shown(desk, STARTUP).waitFor();
   await checkScreen(desk, '/inbox');
   await desk.goto('/staff/news');
   await enterPasscode(desk);
