@@ -27,7 +27,7 @@ async function mailedLink(email) {
 
 describe('sign-up', () => {
   test('takes an address and a country as people type them', async () => {
-    const { body } = await signUp({ email: '  Zoë@Example.TEST ', country: 'fr' });
+    const { body } = await signUp({ email: '  \u202aZoë@Example.TEST\u202c ', country: 'fr' });
     expect(body.user).toMatchObject({ email: 'zoë@example.test', country: 'FR', displayName: '' });
     expect((await signIn('ZOË@example.test', 'correct horse')).status).toBe(200);
     expect((await signUp({ email: 'zoë@example.test' })).status).toBe(409);
@@ -54,6 +54,10 @@ describe('sign-up', () => {
     ['birthDate', '1990-02-30', 'birth date'],
     ['country', 'XX', 'country'],
     ['email', 'a@b.test, c@d.test', 'email'],
+    ['email', 'a\x01@b.test', 'email'],
+    ['email', '.a@b.test', 'email'],
+    ['email', 'a@b.test?', 'email'],
+    ['email', 'a@1.2', 'email'],
   ])('names a bad %s', async (field, value, cause) => {
     const { status, body } = await signUp({ [field]: value });
     expect(status).toBe(400);

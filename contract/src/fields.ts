@@ -33,14 +33,19 @@ export const calendarDate = (error: string): z.ZodISODate =>
   z.iso.date({ error }).refine((date) => date >= '1900', error);
 
 const EMAIL_ERROR = 'Enter a valid email address.';
+// zod's own patterns either refuse accents or take addresses that no mail can reach.
+const EMAIL =
+  /^(?!\.)(?!.*\.[.@])[\p{L}\p{M}\d.!#$%&'*+/=?^_`{|}~-]+@([\p{L}\p{M}\d-]+\.)+\p{L}[\p{L}\p{M}\d-]+$/u;
+
 export const emailSchema = z
   .string({ error: EMAIL_ERROR })
+  // An address copied from a contact card comes wrapped in invisible direction marks.
+  .overwrite((email) => email.replace(/\p{Cf}/gu, ''))
   .trim()
   .toLowerCase()
   .normalize()
-  .max(254, 'An email address can be at most 254 characters.')
-  .regex(/^[^\s@",;:<>()[\]\\]+@[^\s@",;:<>()[\]\\.]+(\.[^\s@",;:<>()[\]\\.]+)+$/, EMAIL_ERROR)
-  .refine(isStorable, EMAIL_ERROR);
+  .max(254, { error: 'An email address can be at most 254 characters.', abort: true })
+  .regex(EMAIL, EMAIL_ERROR);
 
 export const countrySchema = z
   .string({ error: 'Choose a country.' })

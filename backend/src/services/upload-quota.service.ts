@@ -7,7 +7,7 @@ import { APPLICANT, claimableBy, type UploaderId } from './upload-claim.service'
 const GIGABYTE = 2 ** 30;
 
 /** For each person, and for all applicants together. Sizes are those of the original files. */
-export const UPLOAD_QUOTA = {
+const UPLOAD_QUOTA = {
   unattachedFiles: 200,
   unfinishedGigabytes: 5,
   publishedGigabytes: 50,
