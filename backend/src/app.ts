@@ -1,4 +1,3 @@
-import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import type { Context } from './context';
@@ -18,7 +17,7 @@ export function createApp(ctx: Context): Express {
   return app
     .use(securityHeaders(config))
     .use('/media', mediaRouter(ctx), unknownRoute)
-    .use('/api', compression(), apiRouter(ctx), unknownRoute)
+    .use('/api', apiRouter(ctx), unknownRoute)
     .use('/apply', applyRouter(), unknownRoute)
     .use(webAppRouter(config.webAppDir), unknownRoute)
     .use(answerErrors(log));

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test } from 'bun:test';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { startups } from '../src/db/schema';
+import { MANY_MATCHES } from '../src/services/search.service';
 import { oneTypoAway } from '../src/utils/spelling';
 import { useServer } from './support/server';
 
@@ -204,6 +205,21 @@ describe('search', () => {
       expect(cards).toHaveLength(24);
       expect(new Set(cards.map(({ id }) => id)).size).toBe(24);
     }
+  });
+
+  test('keeps that order when a tier has too many matches to sort', async () => {
+    const ids = { name: [], tagline: [], traction: [] };
+    const counts = { name: 3, tagline: MANY_MATCHES + 5, traction: 14 };
+    for (const [field, count] of Object.entries(counts)) {
+      for (let n = 0; n < count; n++) {
+        ids[field].push((await server.startup({ [field]: `Wombat ${n}` })).id);
+      }
+    }
+    const inOrder = (await investor.all('discover')).map(({ id }) => id);
+    const found = await investor.all('discover', { query: { q: 'wombat' } });
+    expect(found.map(({ id }) => id)).toEqual(
+      Object.values(ids).flatMap((tier) => inOrder.filter((id) => tier.includes(id))),
+    );
   });
 
   test('takes punctuation as text, and finds nothing for a word that is far from all', async () => {

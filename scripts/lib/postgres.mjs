@@ -12,7 +12,7 @@ const NOBODY = 65534;
  * Starts a PostgreSQL server of its own on loopback. `stop()`, or the end of this process, removes
  * it with its data. Without `durable` it skips fsync, which only a crash of the machine would show.
  */
-export async function startPostgres({ durable = false } = {}) {
+export async function startPostgres({ durable = false, settings: ownSettings = {} } = {}) {
   await requirePrograms('postgresql');
   const programs = path.dirname(realpathSync(find.postgresql()));
   const folder = mkdtempSync(path.join(tmpdir(), 'founder-video-postgres-'));
@@ -54,6 +54,7 @@ export async function startPostgres({ durable = false } = {}) {
     unix_socket_directories: "''",
     max_connections: 300,
     fsync: durable ? 'on' : 'off',
+    ...ownSettings,
   };
   const options = Object.entries(settings).map(([name, value]) => `-c ${name}=${value}`);
   let isRunning = false;

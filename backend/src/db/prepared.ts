@@ -1,9 +1,27 @@
+import { sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from './database';
 
 interface Preparable<Result> {
   prepare(name: string): { execute(values?: Record<string, unknown>): Promise<Result> };
 }
+
+/**
+ * A number written into a statement, typed so that `limit()` takes it too. With its limit in a
+ * parameter, PostgreSQL would plan a prepared query again on every call.
+ */
+export const literal = (value: number): SQL & number => sql.raw(String(value)) as SQL & number;
+
+/**
+ * Whether `from`, a table and a condition, has a row. Not `exists`, which PostgreSQL may answer by
+ * reading the whole table once, or take for nearly always false and so give up an index's order.
+ */
+export const hasRow = (from: SQL): SQL<boolean> =>
+  sql`coalesce((select true from ${from} limit 1), false)`;
+
+/** A parameter that the planner cannot see, so that one plan serves every value. */
+export const opaque = (name: string, type: string): SQL =>
+  sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`;
 
 let statementCount = 0;
 

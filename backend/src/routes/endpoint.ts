@@ -4,6 +4,7 @@ import type { RateLimitName } from '../config/rate-limits';
 import type { Context } from '../context';
 import type { Handler, PublicHandler } from '../controllers/handler';
 import { guard, type Access } from '../middleware/access.middleware';
+import { sendJson } from './send-json';
 
 interface Options {
   /** Writes count against `change` unless another limit is named. */
@@ -48,7 +49,7 @@ export function mount(router: Router, ctx: Context, endpoint: Endpoint): void {
     };
     const answer = await endpoint.handler(input as never);
     res.status(statusOf(route)).set('Cache-Control', 'no-store');
-    if (route.response) res.json(answer);
+    if (route.response) sendJson(res, answer);
     else res.end();
   }) as RequestHandler);
 }

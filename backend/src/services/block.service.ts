@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import { blocks } from '../db/schema';
-import { PAGE_SIZE, readTimeCursor, toPage } from '../utils/paging';
+import { PAGE_LIMIT, readTimeCursor, toPage } from '../utils/paging';
 import { found, Refusal } from '../utils/refusal';
 import type { ShownBlock } from '../views/block.view';
 import { findAuthored } from './authored.service';
@@ -72,7 +72,7 @@ const selectPage = prepared((db) =>
         < (${sql.placeholder('cursorAt')}::timestamptz, ${sql.placeholder('cursorId')}::text)`,
     )
     .orderBy(desc(firstAt), desc(firstId))
-    .limit(PAGE_SIZE + 1),
+    .limit(PAGE_LIMIT),
 );
 
 export async function listBlocks(

@@ -1,5 +1,6 @@
 import type { ReadOnlyReason, Role } from '@founder-video/contract';
 import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { hasRow } from '../db/prepared';
 import { blocks, conversations, messages, startups, users } from '../db/schema';
 import type { Viewer } from './session.service';
 import { hasBlocked, startupIsLive } from './visibility';
@@ -56,11 +57,9 @@ export const messageIsVisible = sql`(not ${messages.removed}
 export const messageIsUnread = sql`(${messages.readAt} is null
   and ${messages.fromFounder} <> ${viewerIsFounder} and ${messageIsVisible})`;
 
-// Not `exists`, which the planner may answer by reading every user once.
-const anyFounder = sql`(select ${users.id} from ${users}
-  where ${eq(users.startupId, startups.id)} limit 1)`;
+export const hasFounders = hasRow(sql`${users} where ${eq(users.startupId, startups.id)}`);
 
 export const readOnlyReason = sql<ReadOnlyReason | null>`case
   when ${isWithInvestor} and not ${startupIsLive} then 'unavailable'
-  when ${anyFounder} is null then 'no_founders'
+  when not ${hasFounders} then 'no_founders'
   when ${viewerIsBlocking} then 'blocking' end`;

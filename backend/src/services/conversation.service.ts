@@ -3,12 +3,13 @@ import { and, count, desc, eq, isNotNull, ne, not, or, sql, type SQL } from 'dri
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import { prepared } from '../db/prepared';
-import { blocks, conversations, messages, startups, users } from '../db/schema';
-import { PAGE_SIZE, readTimeCursor, toPage } from '../utils/paging';
+import { hasRow, literal, opaque, prepared } from '../db/prepared';
+import { blocks, conversations, messages, STAFF_INBOX, startups, users } from '../db/schema';
+import { olderThanCursor, PAGE_LIMIT, readTimeCursor, toPage } from '../utils/paging';
 import { fieldRefusal, found } from '../utils/refusal';
 import type { ThreadRow } from '../views/conversation.view';
 import {
+  hasFounders,
   isTeamChat,
   messageIsUnread,
   messageIsVisible,
@@ -43,7 +44,7 @@ const columns = {
   unreadCount: sql<number>`(select count(*)::int from ${messages}
     where ${inConversation} and ${messageIsUnread})`,
   lastMessage: sql<ThreadRow['lastMessage']>`(select json_build_object(
-      'text', left(${messages.text}, ${sql.raw(String(PREVIEW_LENGTH))}),
+      'text', left(${messages.text}, ${literal(PREVIEW_LENGTH)}),
       'mine', ${eq(messages.senderId, viewerId)},
       'fromFounder', ${messages.fromFounder},
       'createdAt', ${messages.createdAt})
@@ -70,16 +71,12 @@ const selectPage = perRole((takesPart, role) =>
       takesPart,
       // A team chat has two sides once its startup has a founder.
       role === 'staff'
-        ? or(
-            sql`${conversations.lastPosition} > 0`,
-            sql`${readOnlyReason} is distinct from 'no_founders'`,
-          )
+        ? or(sql`${conversations.lastPosition} > 0`, hasFounders)
         : and(not(isTeamChat), not(viewerIsBlocking)),
-      sql`(${conversations.lastMessageAt}, ${conversations.id})
-        < (${sql.placeholder('cursorAt')}::timestamptz, ${sql.placeholder('cursorId')}::uuid)`,
+      olderThanCursor(conversations.lastMessageAt, conversations.id),
     )
       .orderBy(desc(conversations.lastMessageAt), desc(conversations.id))
-      .limit(PAGE_SIZE + 1),
+      .limit(PAGE_LIMIT),
   ),
 );
 
@@ -135,22 +132,18 @@ export async function getStartupThread(
   return found(row, 'startup');
 }
 
-const selectUnread = perRole((takesPart) =>
-  prepared((db) =>
-    db.select({ count: count() }).from(
-      db
-        .select({ id: messages.id })
-        .from(conversations)
-        .innerJoin(messages, inConversation)
-        .where(and(takesPart, messageIsUnread, not(viewerIsBlocking)))
-        .limit(UNREAD_CAP)
-        .as('unread'),
-    ),
-  ),
+const selectUnread = prepared((db) =>
+  db.select({ count: count() }).from(sql`(select from ${messages}
+    where ${eq(messages.inbox, opaque('inbox', 'uuid'))} and ${messages.readAt} is null
+      and ${hasRow(sql`${conversations}
+        where ${and(inConversation, messageIsUnread, not(viewerIsBlocking))}`)}
+    limit ${literal(UNREAD_CAP)}) as unread`),
 );
 
-export const countUnread = async (ctx: Context, viewer: Viewer): Promise<number> =>
-  (await selectUnread[viewer.role](ctx, viewerValues(viewer)))[0]!.count;
+export async function countUnread(ctx: Context, viewer: Viewer): Promise<number> {
+  const inbox = { investor: viewer.id, founder: viewer.startupId, staff: STAFF_INBOX }[viewer.role];
+  return (await selectUnread(ctx, { ...viewerValues(viewer), inbox }))[0]!.count;
+}
 
 const nameRevealed = sql`${sql.placeholder('nameRevealed')}::boolean`;
 

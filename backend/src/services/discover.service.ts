@@ -1,10 +1,10 @@
 import { idSchema, type DiscoverFilters, type Page } from '@founder-video/contract';
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { prepared } from '../db/prepared';
+import { hasRow, prepared } from '../db/prepared';
 import { media, seenPitches, startups } from '../db/schema';
-import { FIRST_ID, readCursor, toPage } from '../utils/paging';
+import { FIRST_ID, limitFor, readCursor, toPage } from '../utils/paging';
 import { found } from '../utils/refusal';
 import type { CardRow } from '../views/startup-card.view';
 import { cardColumns } from './startup-card.service';
@@ -12,8 +12,7 @@ import { startupIsLive } from './visibility';
 
 /** Small, because the first video waits for the first page. */
 export const CARDS_PER_PAGE = 10;
-/** A literal: with its limit in a parameter, PostgreSQL plans a prepared query on every call. */
-export const PAGE_LIMIT = sql.raw(String(CARDS_PER_PAGE + 1)) as unknown as number;
+export const CARDS_LIMIT = limitFor(CARDS_PER_PAGE);
 
 export const placeSchema = z.tuple([z.int(), idSchema]);
 export const FIRST_PLACE: z.infer<typeof placeSchema> = [Number.MIN_SAFE_INTEGER, FIRST_ID];
@@ -28,11 +27,10 @@ const FILTERS = {
   sector: eq(startups.sector, placeholder('sector')),
   stage: eq(startups.stage, placeholder('stage')),
   country: eq(startups.country, placeholder('country')),
-  // Not `not exists`, which PostgreSQL may answer by reading everything that the viewer has seen.
-  unseen: sql`(select true from ${seenPitches} where ${and(
-    eq(seenPitches.userId, viewer),
-    eq(seenPitches.startupId, startups.id),
-  )}) is null`,
+  unseen: not(
+    hasRow(sql`${seenPitches}
+      where ${and(eq(seenPitches.userId, viewer), eq(seenPitches.startupId, startups.id))}`),
+  ),
 };
 const FILTER_NAMES = Object.keys(FILTERS) as (keyof typeof FILTERS)[];
 
@@ -58,7 +56,7 @@ const selectCards = perFilterSet((passes) =>
       .innerJoin(media, eq(media.id, startups.pitchMediaId))
       .where(and(startupIsLive, isAfter(placeholder('order'), placeholder('id')), passes))
       .orderBy(startups.discoverOrder, startups.id)
-      .limit(PAGE_LIMIT),
+      .limit(CARDS_LIMIT),
   ),
 );
 

@@ -1,12 +1,12 @@
 import type { Page } from '@founder-video/contract';
 import { eq, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../context';
+import { literal } from '../db/prepared';
 import { follows, startups, updates } from '../db/schema';
+import { olderThanCursor, PAGE_LIMIT } from '../utils/paging';
 import type { Viewer } from './session.service';
 import {
-  beforeCursor,
   newestUpdates,
-  PAGE_LIMIT,
   pageOfUpdates,
   updateIsShown,
   updatesPickedBy,
@@ -19,7 +19,6 @@ import { startupIsLive } from './visibility';
 export const MANY_FOLLOWS = 200;
 export const WALK_LENGTH = 1000;
 
-const literal = (count: number) => sql.raw(String(count));
 const ownFollows = sql`${follows} where ${eq(follows.userId, viewerId)}`;
 const isLive = (startupId: SQLWrapper) =>
   sql`(select ${startupIsLive} from ${startups} where ${startups.id} = ${startupId})`;
@@ -30,7 +29,7 @@ const isLive = (startupId: SQLWrapper) =>
  */
 const walk = sql`
   select ${updates.createdAt} as at, ${updates.id}
-  from (select * from ${updates} where ${beforeCursor(sql`${updates.createdAt}, ${updates.id}`)}
+  from (select * from ${updates} where ${olderThanCursor(updates.createdAt, updates.id)}
     order by ${updates.createdAt} desc, ${updates.id} desc limit ${literal(WALK_LENGTH)}) ${updates}
   where (select true from ${ownFollows} offset ${literal(MANY_FOLLOWS)} limit 1)
     and (select ${isLive(follows.startupId)} and ${updateIsShown}

@@ -10,9 +10,9 @@ import {
 import { and, eq, gt, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { prepared } from '../db/prepared';
+import { literal, prepared } from '../db/prepared';
 import { follows, fundInterests, media, notes, ratings, startups, updates } from '../db/schema';
-import { cursorTime, FIRST_ID, LAST_ID, PAGE_SIZE, readCursor, toPage } from '../utils/paging';
+import { cursorTime, FIRST_ID, LAST_ID, PAGE_LIMIT, readCursor, toPage } from '../utils/paging';
 import type { InterestRow } from '../views/interest.view';
 import { cardColumns } from './startup-card.service';
 import { startupIsLive } from './visibility';
@@ -21,7 +21,6 @@ type OwnTable = typeof follows | typeof ratings | typeof fundInterests | typeof 
 
 const { placeholder } = sql;
 const viewerId = placeholder('viewerId');
-const literal = (value: number) => sql.raw(String(value));
 
 const heldIn = (table: OwnTable, date: SQLWrapper) =>
   sql`select ${table.startupId} as held_id, ${date} as held_at from ${table}
@@ -117,7 +116,7 @@ function pageOfKeys(list: InterestList, order: Order, isSearch: boolean): SQL {
     ${lead && sql`cross join lateral (select ${lead.value} as lead offset 0) as ranked`}
     ${isSearch ? sql`left join ${joinedMark(notes)} on true` : undefined}
     where ${and(isLater, isSearch ? matchesSearch : undefined)}
-    order by ${orderOf(order)} limit (select ${literal(PAGE_SIZE + 1)})`;
+    order by ${orderOf(order)} limit (select ${PAGE_LIMIT})`;
 }
 
 const valueOf = <Value>(column: SQLWrapper) => sql<Value | null>`${column}`;

@@ -5,7 +5,7 @@ import { prepared } from '../db/prepared';
 import * as t from '../db/schema';
 import { inTransaction } from '../db/transaction';
 import { rooms } from '../socket/realtime';
-import { mapPage, newerThanCursor, PAGE_SIZE, readTimeCursor, toPage } from '../utils/paging';
+import { mapPage, newerThanCursor, PAGE_LIMIT, readTimeCursor, toPage } from '../utils/paging';
 import { found, Refusal } from '../utils/refusal';
 import { announceChanged } from './conversation-events.service';
 import type { Viewer } from './session.service';
@@ -24,7 +24,7 @@ const selectOpenReports = prepared((db) =>
     .from(reports)
     .where(and(isOpen, newerThanCursor(reports.createdAt, reports.id)))
     .orderBy(reports.createdAt, reports.id)
-    .limit(PAGE_SIZE + 1),
+    .limit(PAGE_LIMIT),
 );
 
 export async function listOpenReports(ctx: Context, cursor?: string): Promise<Page<OpenReportRow>> {

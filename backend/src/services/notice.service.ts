@@ -3,7 +3,7 @@ import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import { notices, type NoticeRow } from '../db/schema';
-import { olderThanCursor, PAGE_SIZE, readTimeCursor, toPage } from '../utils/paging';
+import { olderThanCursor, PAGE_LIMIT, readTimeCursor, toPage } from '../utils/paging';
 import { found } from '../utils/refusal';
 
 const own = eq(notices.userId, sql.placeholder('userId'));
@@ -14,7 +14,7 @@ const selectUnread = prepared((db) =>
     .from(notices)
     .where(and(own, isNull(notices.readAt), olderThanCursor(notices.createdAt, notices.id)))
     .orderBy(desc(notices.createdAt), desc(notices.id))
-    .limit(PAGE_SIZE + 1),
+    .limit(PAGE_LIMIT),
 );
 
 export async function listUnread(

@@ -1,11 +1,12 @@
 import type { Page, RouteRequest } from '@founder-video/contract';
-import { and, desc, eq, exists, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import * as t from '../db/schema';
-import { olderThanCursor, PAGE_SIZE, readTimeCursor, toPage } from '../utils/paging';
+import { olderThanCursor, PAGE_LIMIT, readTimeCursor, toPage } from '../utils/paging';
 import { found } from '../utils/refusal';
+import { hasFounders } from './conversation-access';
 
 const { id, name, tagline, status, featured, featuredRank, createdAt } = t.startups;
 const standing = { id, name, tagline, status, featured, featuredRank, createdAt };
@@ -28,18 +29,17 @@ const latestRevision = (db: Database) =>
 const queueWhere = (filter?: SQL) =>
   prepared((db) => {
     const revision = latestRevision(db);
-    const founders = db.select({ id: t.users.id }).from(t.users).where(eq(t.users.startupId, id));
     return db
       .select({
         ...standing,
-        hasFounders: exists(founders).mapWith(Boolean),
+        hasFounders,
         revisionState: revision.state,
       })
       .from(t.startups)
       .leftJoinLateral(revision, sql`true`)
       .where(and(filter, olderThanCursor(createdAt, id)))
       .orderBy(desc(createdAt), desc(id))
-      .limit(PAGE_SIZE + 1);
+      .limit(PAGE_LIMIT);
   });
 
 const selectAll = queueWhere();

@@ -2,7 +2,7 @@ import type { DiscoverFilters, Page } from '@founder-video/contract';
 import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { prepared } from '../db/prepared';
+import { literal, opaque, prepared } from '../db/prepared';
 import { media, startups } from '../db/schema';
 import { readCursor, toPage } from '../utils/paging';
 import { oneTypoAway, wordsOf } from '../utils/spelling';
@@ -11,7 +11,7 @@ import {
   CARDS_PER_PAGE,
   FIRST_PLACE,
   isAfter,
-  PAGE_LIMIT,
+  CARDS_LIMIT,
   perFilterSet,
   placeSchema,
 } from './discover.service';
@@ -23,30 +23,44 @@ const TYPO_LENGTHS = { least: 4, most: 20 };
 const SHORTEST_NAME_PART = 3;
 const MOST_WORDS_CORRECTED = 4;
 const SHORTEST_CORRECTED_PREFIX = 5;
+export const MANY_MATCHES = 100;
 
 const { placeholder } = sql;
 
-const inName = sql`${startups.searchName} like ${placeholder('name')}`;
-const inHeading = sql`${startups.searchHeading} @@ ${placeholder('words')}::tsquery`;
-const inText = sql`${startups.searchText} @@ ${placeholder('words')}::tsquery`;
+const inName = sql`${startups.searchName} like ${opaque('name', 'text')}`;
+const inHeading = sql`${startups.searchHeading} @@ ${opaque('words', 'tsquery')}`;
+const inText = sql`${startups.searchText} @@ ${opaque('words', 'tsquery')}`;
 
 /** Closest first. Within a tier the order is Discover's, so that search favours nobody. */
 const TIERS = [inName, and(inHeading, not(inName)), and(inText, not(inHeading), not(inName))];
 
 const cursorSchema = z.tuple([z.boolean(), z.int().min(0).max(TIERS.length), placeSchema]);
 
-/** The tiers in turn, each searched only while the page has room. */
+/**
+ * The tiers in turn, each searched only while the page has room. A tier with few matches has them
+ * sorted. One with many is found sooner by walking the startups in order.
+ */
 function matchesWhere(passes: SQL | undefined): SQL {
-  const resumed = sql`${placeholder('tier')}::int`;
-  const isLater = isAfter(placeholder('order'), placeholder('id'));
+  const resumed = opaque('tier', 'int');
+  const firstOfPage = sql`order by ${startups.discoverOrder}, ${startups.id} limit ${CARDS_LIMIT}`;
   return TIERS.reduce<SQL>(
     (closer, matches, index) => {
-      const tier = sql.raw(String(index));
-      return sql`with closer as (${closer}) select * from closer union all
-      (select ${tier}, ${startups.id} from ${startups}
-      where (select count(*) from closer) < ${PAGE_LIMIT} and ${and(startupIsLive, matches, passes)}
-        and (${tier} > ${resumed} or (${tier} = ${resumed} and ${isLater}))
-      order by ${startups.discoverOrder}, ${startups.id} limit ${PAGE_LIMIT})`;
+      const tier = literal(index);
+      const isOpen = sql`${tier} >= ${resumed} and (select count(*) from closer) < ${CARDS_LIMIT}`;
+      const hasFew = sql`(select count(*) from sample) < ${literal(MANY_MATCHES)}`;
+      const order = sql`case ${tier} when ${resumed} then ${opaque('order', 'bigint')}
+        else ${literal(FIRST_PLACE[0])} end`;
+      const isWanted = and(startupIsLive, passes, isAfter(order, opaque('id', 'uuid')));
+      return sql`with closer as (${closer}),
+        matching as materialized (select ${startups.id}, ${startups.discoverOrder},
+          ${isWanted} as is_wanted from ${startups} where ${matches}),
+        sample as (select * from matching limit ${literal(MANY_MATCHES)})
+      select * from closer
+      union all (select ${tier}, id from sample as ${startups}
+        where (${isOpen} and ${hasFew}) is true and is_wanted ${firstOfPage})
+      union all (select ${tier}, ${startups.id} from ${startups}
+        where (${isOpen} and not ${hasFew}) is true
+          and ${isWanted} and coalesce(${matches}, false) ${firstOfPage})`;
     },
     sql`select 0 as tier, null::uuid as match_id where false`,
   );
@@ -64,7 +78,7 @@ const selectMatches = perFilterSet((passes) =>
       .innerJoin(sql`(${matchesWhere(passes)}) as matches`, sql`match_id = ${startups.id}`)
       .innerJoin(media, eq(media.id, startups.pitchMediaId))
       .orderBy(sql`tier`, startups.discoverOrder, startups.id)
-      .limit(PAGE_LIMIT),
+      .limit(CARDS_LIMIT),
   ),
 );
 
@@ -73,14 +87,12 @@ const selectFolded = prepared((db) =>
   db.select({ text: sql<string>`text` }).from(sql`fold_text(${placeholder('text')}) as text`),
 );
 
-// A count, because PostgreSQL would answer `exists` by scanning the table for each absent word.
+// Materialized, because PostgreSQL would look for a first match by scanning the table.
 const selectKnownTerms = prepared((db) =>
-  db
-    .select({ term: sql<string>`term` })
-    .from(sql`unnest(${placeholder('terms')}::text[]) as term`)
-    .where(
-      sql`(select count(*) from ${startups} where ${startups.searchText} @@ term::tsquery) > 0`,
-    ),
+  db.select({ term: sql<string>`term` }).from(sql`unnest(${opaque('terms', 'text[]')}) as term`)
+    .where(sql`(with matching as materialized (
+        select from ${startups} where ${startups.searchText} @@ term::tsquery)
+      select true from matching limit 1)`),
 );
 
 /** Words hold only letters and digits, so they are safe in a `tsquery` and in a `like` pattern. */

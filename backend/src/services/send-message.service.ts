@@ -65,6 +65,7 @@ const insertInto = (takeSlot: typeof nextSlot | typeof firstSlot) =>
         removed: sql`false`.as('removed'),
         createdAt: slot.lastMessageAt,
         readAt: sql`null::timestamptz`.as('read_at'),
+        inbox: sql`null::uuid`.as('inbox'),
       })
       .from(slot)
       .where(stillActive(viewerId));

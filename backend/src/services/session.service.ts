@@ -2,9 +2,11 @@ import type { Role, UserStatus } from '@founder-video/contract';
 import { and, eq, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
 import jwt from 'jsonwebtoken';
 import type { Context } from '../context';
-import { prepared } from '../db/prepared';
+import type { Database } from '../db/database';
+import { opaque, prepared } from '../db/prepared';
 import { notificationPrefs, sessions, signInLinks, users, type UserRow } from '../db/schema';
 import { rooms } from '../socket/realtime';
+import { batched } from '../utils/batched';
 import { Refusal } from '../utils/refusal';
 
 const SESSION_SECONDS = 180 * 86_400;
@@ -40,7 +42,7 @@ export async function startSession(
   return { token: signToken(ctx, sessionId), user, sessionId };
 }
 
-const selectViewer = prepared((db) =>
+const selectViewers = prepared((db) =>
   db
     .select({
       id: users.id,
@@ -52,8 +54,23 @@ const selectViewer = prepared((db) =>
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.id, sql.placeholder('sessionId')), ne(users.status, 'closing'))),
+    .where(
+      and(
+        sql`${sessions.id} = any(${opaque('sessionIds', 'uuid[]')})`,
+        ne(users.status, 'closing'),
+      ),
+    ),
 );
+
+const viewerLoaders = new WeakMap<Database, (sessionId: string) => Promise<Viewer | undefined>>();
+
+const loadViewer = (ctx: Context, sessionId: string): Promise<Viewer | undefined> =>
+  viewerLoaders.getOrInsertComputed(ctx.db, () =>
+    batched(async (sessionIds) => {
+      const viewers = await selectViewers(ctx, { sessionIds });
+      return sessionIds.map((id) => viewers.find((viewer) => viewer.sessionId === id));
+    }),
+  )(sessionId);
 
 function sessionIdIn(ctx: Context, token: string): string | undefined {
   try {
@@ -65,7 +82,7 @@ function sessionIdIn(ctx: Context, token: string): string | undefined {
 
 export async function authenticate(ctx: Context, token: string): Promise<Viewer> {
   const sessionId = sessionIdIn(ctx, token);
-  const [viewer] = sessionId ? await selectViewer(ctx, { sessionId }) : [];
+  const viewer = sessionId && (await loadViewer(ctx, sessionId));
   if (!viewer) throw new Refusal('signed_out', 'You are signed out. Sign in to continue.');
   return viewer;
 }

@@ -11,7 +11,7 @@ export function stanceColumns(viewerId: ViewerId): { [Key in keyof Stance]: SQL<
     sql<Value>`(select ${value} from ${table}
       where ${and(eq(table.userId, viewerId), eq(table.startupId, startups.id))})`;
   return {
-    following: sql<boolean>`exists ${own(sql`1`, follows)}`,
+    following: sql<boolean>`${own(sql`1`, follows)} is not null`,
     stars: own<number | null>(ratings.stars, ratings),
     level: own<FundLevel | null>(fundInterests.level, fundInterests),
     state: own<Stance['state']>(fundInterests.state, fundInterests),

@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import { users } from '../db/schema';
 import { inTransaction } from '../db/transaction';
-import { olderThanCursor, PAGE_SIZE, readTimeCursor, toPage } from '../utils/paging';
+import { olderThanCursor, PAGE_LIMIT, readTimeCursor, toPage } from '../utils/paging';
 import { found, Refusal } from '../utils/refusal';
 import { endSessionsOf, type Viewer } from './session.service';
 import { logStaffAction } from './staff-log.service';
@@ -47,7 +47,7 @@ const selectSuspensions = prepared((db) =>
       ),
     )
     .orderBy(desc(users.suspendedAt), desc(users.suspensionId))
-    .limit(PAGE_SIZE + 1),
+    .limit(PAGE_LIMIT),
 );
 export type SuspensionRow = Awaited<ReturnType<typeof selectSuspensions>>[number];
 

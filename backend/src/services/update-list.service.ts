@@ -3,7 +3,7 @@ import { and, eq, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import { likes, media, startups, updates, users } from '../db/schema';
-import { PAGE_SIZE, readTimeCursor, toPage } from '../utils/paging';
+import { olderThanCursor, PAGE_LIMIT, readTimeCursor, toPage } from '../utils/paging';
 import { found } from '../utils/refusal';
 import type { ShownMedia } from '../views/media.view';
 import type { Viewer } from './session.service';
@@ -17,12 +17,6 @@ export const viewerValues = (viewer: Viewer): Record<string, unknown> => ({
   teamId: viewer.startupId,
 });
 
-// A literal: with a parameter PostgreSQL would plan the query again on every call.
-export const PAGE_LIMIT = sql.raw(String(PAGE_SIZE + 1));
-
-export const beforeCursor = (key: SQL): SQL =>
-  sql`(${key}) < (${sql.placeholder('cursorAt')}::timestamptz, ${sql.placeholder('cursorId')}::uuid)`;
-
 export const updateIsShown = sql`${not(updates.removed)} and ${not(hasBlocked(viewerId, updates.authorId))}`;
 
 const startupIsOpen = or(startupIsLive, eq(startups.id, sql.placeholder('teamId')));
@@ -35,7 +29,7 @@ export const readableUpdate = sql`${updates} join ${startups} on ${eq(startups.i
 export const newestUpdates = (condition: SQL, limit = PAGE_LIMIT): SQL =>
   sql`select ${updates.createdAt} as at, ${updates.id} from ${updates}
     where ${condition} and ${updateIsShown}
-      and ${beforeCursor(sql`${updates.createdAt}, ${updates.id}`)}
+      and ${olderThanCursor(updates.createdAt, updates.id)}
     order by 1 desc, 2 desc limit ${limit}`;
 
 const attachedMedia = sql<ShownMedia[] | null>`(
@@ -119,7 +113,7 @@ export async function listStartupUpdates(
 const likedWhere = (condition: SQL) =>
   updatesPickedBy(sql`
   select ${likes.createdAt} as at, ${likes.updateId} as id from ${likes}
-  where ${eq(likes.userId, viewerId)} and ${beforeCursor(sql`${likes.createdAt}, ${likes.updateId}`)}
+  where ${eq(likes.userId, viewerId)} and ${olderThanCursor(likes.createdAt, likes.updateId)}
     and (select ${updateIsShown} and ${startupIsLive} and ${condition}
       from ${updates} join ${startups} on ${eq(startups.id, updates.startupId)}
       where ${eq(updates.id, likes.updateId)})

@@ -3,7 +3,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import type { Connection } from '../db/database';
 import type { Logger } from '../utils/log';
-import { listeningPool } from './listening-pool';
+import { adapterPool } from './adapter-pool';
 
 /** The server puts each socket in its rooms; a client chooses only the update that it watches. */
 export const rooms = {
@@ -28,7 +28,7 @@ export class Realtime {
       const errorHandler = (err: Error): void => log.warn({ err }, 'socket adapter failed');
       this.io.adapter(
         createAdapter(
-          listeningPool(connection.pool, () => this.sendToCatchUp()),
+          adapterPool(connection.pool, () => this.sendToCatchUp()),
           { errorHandler },
         ),
       );

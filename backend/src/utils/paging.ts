@@ -1,9 +1,14 @@
 import { idSchema, type Page } from '@founder-video/contract';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
+import { literal } from '../db/prepared';
 import { Refusal } from './refusal';
 
 export const PAGE_SIZE = 20;
+
+/** One row more than a page holds, which shows `toPage` that more follow. */
+export const limitFor = (size: number): SQL & number => literal(size + 1);
+export const PAGE_LIMIT = limitFor(PAGE_SIZE);
 
 export const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 export const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
@@ -35,7 +40,7 @@ export function readTimeCursor(
   return { cursorAt, cursorId };
 }
 
-/** Cuts rows fetched with `limit(size + 1)` to a page. The extra row shows that more follow. */
+/** Cuts rows fetched with `limitFor(size)` to a page. */
 export function toPage<Row>(
   rows: Row[],
   keyOf: (row: Row) => unknown[],
@@ -53,7 +58,7 @@ export const mapPage = <Row, Item>(page: Page<Row>, view: (row: Row) => Item): P
   nextCursor: page.nextCursor,
 });
 
-const cursorKey = sql`(${sql.placeholder('cursorAt')}, ${sql.placeholder('cursorId')})`;
+const cursorKey = sql`(${sql.placeholder('cursorAt')}::timestamptz, ${sql.placeholder('cursorId')}::uuid)`;
 
 /** The rows that follow `readTimeCursor`'s values in a newest-first list. */
 export const olderThanCursor = (time: SQLWrapper, id: SQLWrapper): SQL =>

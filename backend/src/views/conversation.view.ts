@@ -48,7 +48,7 @@ export function threadView<Row extends ThreadRow>(row: Row, role: Role): Thread 
   };
 }
 
-export type ShownMessage = Omit<MessageRow, 'removed' | 'readAt'> & {
+export type ShownMessage = Omit<MessageRow, 'removed' | 'readAt' | 'inbox'> & {
   seen: boolean;
   signature: string | null;
 };

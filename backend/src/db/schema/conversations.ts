@@ -49,6 +49,8 @@ export const conversations = pgTable(
 );
 export type ConversationRow = typeof conversations.$inferSelect;
 
+export const STAFF_INBOX = '00000000-0000-0000-0000-000000000000';
+
 export const messages = pgTable(
   'messages',
   {
@@ -64,12 +66,17 @@ export const messages = pgTable(
     removed: boolean().notNull().default(false),
     createdAt: instantNow(),
     readAt: instant(),
+    /** The reading side, set by a trigger: the startup, the investor, or `STAFF_INBOX`. */
+    inbox: uuid(),
   },
   (t) => [
     unique().on(t.conversationId, t.position),
     unique().on(t.senderId, t.clientId),
     index()
       .on(t.conversationId, t.fromFounder)
+      .where(sql`${t.readAt} is null`),
+    index()
+      .on(t.inbox)
       .where(sql`${t.readAt} is null`),
   ],
 );
