@@ -6,7 +6,7 @@ import { pagedKey, prefetchRoute } from '@/services/routeCache';
 import type { Playback } from '@/services/video/Playback';
 import { holds } from '@/utils/playback/schedule';
 import { videoOfPitch } from '@/utils/playback/video';
-import { usePagedRoute, useRouteQuery, type PagedQuery } from './useRouteQuery';
+import { prefetchPagedRoute, usePagedRoute, useRouteQuery, type PagedQuery } from './useRouteQuery';
 
 const FRESH_FOR_MS = 5 * 60_000;
 const SEEN_AFTER_SEC = 2;
@@ -29,6 +29,11 @@ export function useDiscoverFeed(filters: DiscoverFilters): DiscoverFeed {
     [feed.items],
   );
   return { ...feed, items, restart };
+}
+
+/** For finger-down on a way into Discover: the list then travels while the screen is drawn. */
+export function prefetchDiscover(): void {
+  prefetchPagedRoute('discover', { query: {} });
 }
 
 export function useStartupSearch(text: string): PagedQuery<StartupCard> {

@@ -15,6 +15,7 @@ import { PlayerPool } from '@/services/video/PlayerPool';
 import { canShareLink } from '@/utils/playback/schedule';
 import { videoOfPitch, type Video } from '@/utils/playback/video';
 import { useMarkSeen, type DiscoverFeed } from './discover';
+import { usePlayback } from './usePlayback';
 import { useSwipePager, type SwipePager } from './useSwipePager';
 
 const FETCH_WITHIN_CARDS = 5;
@@ -22,6 +23,7 @@ const FETCH_WITHIN_CARDS = 5;
 interface PitchFeed {
   pool: PlayerPool;
   pager: SwipePager;
+  /** Where the pager last came to rest. */
   page: number;
   videos: Video[];
   /** False while the very first video needs the link and the processor to itself. */
@@ -49,13 +51,15 @@ export function usePitchFeed(feed: DiscoverFeed, height: number, onArrive: () =>
     onLand: useCallback(
       (target) => {
         pool.landOn(target);
-        // The card being recycled is out of sight, so drawing it gives way to the slide.
-        startTransition(() => setPage(target));
         onArrive();
       },
       [onArrive, pool],
     ),
-    onRest: useCallback(() => pool.rest(), [pool]),
+    onRest: useCallback(() => {
+      pool.rest();
+      // The card that arrives is drawn already, so recycling another can wait for the slide.
+      startTransition(() => setPage(pool.page));
+    }, [pool]),
   });
 
   // When a refetch adds or removes startups, the viewer stays with the one on screen.
@@ -81,13 +85,19 @@ export function usePitchFeed(feed: DiscoverFeed, height: number, onArrive: () =>
     pool.playbackAt(0).store,
     (first) => isUnderWay || first.stalled || canShareLink(first, videos[0]),
   );
-  if (!isUnderWay && (hasSettled || page > 0)) setIsUnderWay(true);
+  const mayGoOn = videos.length > 0 && (hasSettled || page > 0);
+  if (isUnderWay !== mayGoOn) setIsUnderWay(mayGoOn);
 
   // The next card draws its own poster; this is for the one that a quick swipe reveals after it.
   const posterAhead = videos[page + 2]?.posterUrl;
+  const isNextReady = usePlayback(
+    pool.playbackAt(page + 1),
+    videos[page + 1],
+    (next) => next.hasFrame,
+  );
   useEffect(() => {
-    if (isUnderWay && posterAhead) void Image.prefetch(absoluteUrl(posterAhead));
-  }, [isUnderWay, posterAhead]);
+    if (isNextReady && posterAhead) void Image.prefetch(absoluteUrl(posterAhead));
+  }, [isNextReady, posterAhead]);
 
   useMarkSeen(cards[page], pool.playbackAt(page));
 

@@ -8,7 +8,7 @@ import { useIsForeground } from './useIsForeground';
 /** Part of a player's state, which reads as idle while the player still holds another video. */
 export function usePlayback<Value>(
   playback: Playback,
-  video: Video,
+  video: Video | undefined,
   select: (state: PlayerState) => Value,
 ): Value {
   return useStore(playback.store, (state) => select(holds(state, video) ? state : IDLE_PLAYER));

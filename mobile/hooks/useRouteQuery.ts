@@ -4,6 +4,7 @@ import {
   useMutation,
   useQuery,
   type InfiniteData,
+  type QueryFunctionContext,
   type QueryKey,
   type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
@@ -14,6 +15,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { api } from '@/services/api';
+import { queryClient } from '@/services/queryClient';
 import { pagedKey, routeKey, type PagedItem, type PagedRouteName } from '@/services/routeCache';
 
 interface CacheOptions {
@@ -50,22 +52,30 @@ export type PagedQuery<Item, Answer = unknown> = UseInfiniteQueryResult<Infinite
   items: Item[];
 };
 
+function pagesOf<N extends PagedRouteName>(name: N, input?: RouteInput<N>) {
+  return {
+    queryKey: pagedKey(name, input),
+    queryFn: ({ pageParam: cursor, signal }: QueryFunctionContext<QueryKey, Cursor>) => {
+      const { query, ...rest } = (input ?? {}) as { query?: object };
+      return api(name, { ...rest, query: { ...query, cursor } } as RouteInput<N>, { signal });
+    },
+    initialPageParam: undefined as Cursor,
+    getNextPageParam: (answer: RouteOutput<N>) => (answer as Page<unknown>).nextCursor,
+  };
+}
+
+/** Fetches a list's first page ahead of its screen, unless it is cached. */
+export function prefetchPagedRoute<N extends PagedRouteName>(name: N, input: RouteInput<N>): void {
+  void queryClient.prefetchInfiniteQuery({ ...pagesOf(name, input), staleTime: Infinity });
+}
+
 /** A list route, with the items of all loaded pages in `items`. */
 export function usePagedRoute<N extends PagedRouteName>(
   name: N,
   input?: RouteInput<N>,
   options: CacheOptions & PagedOptions<RouteOutput<N>> = {},
 ): PagedQuery<PagedItem<N>, RouteOutput<N>> {
-  const query = useInfiniteQuery({
-    queryKey: pagedKey(name, input),
-    queryFn: ({ pageParam: cursor, signal }) => {
-      const { query, ...rest } = (input ?? {}) as { query?: object };
-      return api(name, { ...rest, query: { ...query, cursor } } as RouteInput<N>, { signal });
-    },
-    initialPageParam: undefined as Cursor,
-    getNextPageParam: (answer) => (answer as Page<unknown>).nextCursor,
-    ...withCaching(options),
-  });
+  const query = useInfiniteQuery({ ...pagesOf(name, input), ...withCaching(options) });
   const pages = query.data?.pages;
   const items = useMemo(
     () => pages?.flatMap((answer) => (answer as Page<PagedItem<N>>).items) ?? [],

@@ -3,6 +3,7 @@ import { clearVideoCacheAsync, players } from 'expo-video';
 import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { findPagedItem } from '@/services/routeCache';
 import { signOut } from '@/services/signOut';
 import { useLink } from '@/store/link';
 import { enterPasscode, phone, renderApp, server } from './support/app';
@@ -58,6 +59,22 @@ test('plays the first pitch muted, and carries the sound choice from card to car
   }
   swipe(400);
   await watching(cards[2]);
+});
+
+test('has a player ready before the list arrives, which then plays the first pitch', async () => {
+  const { cards } = await openDiscover({ url: '/settings' });
+  fireEvent.press(await screen.findByLabelText('Discover'));
+  screen.getByLabelText('Loading startups');
+  const waiting = [...players];
+  expect(waiting).toEqual([expect.objectContaining({ source: null })]);
+  expect(await watching(cards[0])).toBe(waiting[0]);
+});
+
+test('asks for the list at finger-down on the tab', async () => {
+  const { cards } = await openDiscover({ url: '/settings' });
+  fireEvent(await screen.findByLabelText('Discover'), 'pressIn');
+  await waitFor(() => expect(findPagedItem('discover', () => true)?.id).toBe(cards[0].id));
+  expect(players.size).toBe(0);
 });
 
 test('plays nothing behind the lock, in the background or on another tab', async () => {

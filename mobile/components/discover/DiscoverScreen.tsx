@@ -27,6 +27,7 @@ export function DiscoverScreen() {
   const [filters, setFilters] = useState<DiscoverFilters>({});
   const [isFiltering, setIsFiltering] = useState(false);
   const feed = useDiscoverFeed(filters);
+  const hasFeed = feed.items.length > 0 || feed.isLoading;
   const isFocused = useIsFocused();
   const clearFilters = () => setFilters({});
 
@@ -51,30 +52,30 @@ export function DiscoverScreen() {
       <View className="flex-1" style={{ width: frame.width }}>
         <DiscoverHeader
           filters={filters}
-          hasVideo={feed.items.length > 0}
+          hasVideo={hasFeed}
           onFilter={() => setIsFiltering(true)}
           onClearFilters={clearFilters}
         />
-        <QueryState query={feed} skeleton={<CardSkeleton />}>
-          {() =>
-            feed.items.length === 0 ? (
+        {hasFeed ? (
+          <PitchFeed
+            key={JSON.stringify(filters)}
+            feed={feed}
+            frame={frame}
+            sideRoom={(area.width - frame.width) / 2}
+            filters={filters}
+            onClearFilters={clearFilters}
+          />
+        ) : (
+          <QueryState query={feed} skeleton={<CardSkeleton />}>
+            {() => (
               <NoStartups
                 filters={filters}
                 onClearFilters={clearFilters}
                 onRefresh={feed.restart}
               />
-            ) : (
-              <PitchFeed
-                key={JSON.stringify(filters)}
-                feed={feed}
-                frame={frame}
-                sideRoom={(area.width - frame.width) / 2}
-                filters={filters}
-                onClearFilters={clearFilters}
-              />
-            )
-          }
-        </QueryState>
+            )}
+          </QueryState>
+        )}
       </View>
       <FilterSheet
         visible={isFiltering}

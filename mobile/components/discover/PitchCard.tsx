@@ -3,14 +3,13 @@ import { selectionAsync } from 'expo-haptics';
 import { memo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { Captions } from '@/components/video/Captions';
-import { Picture } from '@/components/video/Picture';
 import { PlaybackTrouble } from '@/components/video/PlaybackTrouble';
 import { SeekBar } from '@/components/video/SeekBar';
 import { cn } from '@/design/cn';
 import type { Playback } from '@/services/video/Playback';
 import { useUser } from '@/store/session';
 import { toggleSound, useSound } from '@/store/sound';
-import type { Size, Video } from '@/utils/playback/video';
+import type { Video } from '@/utils/playback/video';
 import { ActionRail } from './ActionRail';
 import { CardButtons } from './CardButtons';
 import { CardFacts } from './CardFacts';
@@ -23,28 +22,24 @@ interface PitchCardProps {
   card: StartupCard;
   video: Video;
   playback: Playback;
-  frame: Size;
-  hasPlayer: boolean;
-  deferPoster: boolean;
   onHold: (isHeld: boolean) => void;
   onAsk: (question: StanceQuestion) => void;
 }
 
-/** One startup in Discover. The three cards are recycled, so none keeps state about its startup. */
+/** What lies over a pitch. The three cards are recycled, so none keeps state about its startup. */
 export const PitchCard = memo(function PitchCard({
   card,
+  video,
+  playback,
   onHold,
   onAsk,
-  ...picture
 }: PitchCardProps) {
-  const { video, playback } = picture;
   const muted = useSound((sound) => sound.muted);
   const isInvestor = useUser().role === 'investor';
   const [isScrubbing, setIsScrubbing] = useState(false);
 
   return (
     <View className="flex-1 justify-end">
-      <Picture {...picture} />
       {/* The header's sound button does the same for screen readers and keyboards. */}
       <Pressable
         testID="pitch-surface"

@@ -1,9 +1,10 @@
 import type { DiscoverFilters } from '@founder-video/contract';
 import { useScrollToTop } from 'expo-router';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
+import { Picture } from '@/components/video/Picture';
 import { SEEK_STEP_SEC } from '@/components/video/SeekBar';
 import type { DiscoverFeed } from '@/hooks/discover';
 import { useBrowserInput } from '@/hooks/useBrowserInput';
@@ -14,6 +15,7 @@ import { toggleSound, useSound } from '@/store/sound';
 import { filterLabels } from '@/utils/discoverFilters';
 import { playerIndexOf } from '@/utils/playback/schedule';
 import type { Size } from '@/utils/playback/video';
+import { CardSkeleton } from './CardSkeleton';
 import { FeedControls } from './FeedControls';
 import { LastPage } from './LastPage';
 import { PitchCard } from './PitchCard';
@@ -33,6 +35,7 @@ interface PitchFeedProps {
   onClearFilters: () => void;
 }
 
+/** Mounts while the first page is still on its way, to have a player ready for it. */
 export function PitchFeed({ feed, frame, sideRoom, filters, onClearFilters }: PitchFeedProps) {
   const cards = feed.items;
   const { width, height } = frame;
@@ -72,6 +75,8 @@ export function PitchFeed({ feed, frame, sideRoom, filters, onClearFilters }: Pi
   const top = useRef({ scrollToTop: feed.restart });
   useScrollToTop(top);
 
+  // The first video is asked for before its card is drawn.
+  const showsCards = useDeferredValue(cards.length > 0, false) && cards.length > 0;
   const cardFrame = useMemo(() => ({ width, height }), [width, height]);
   // In player order, so that no view moves in the tree as the pages turn.
   const nearPages = [page - 1, page, page + 1].sort((a, b) => playerIndexOf(a) - playerIndexOf(b));
@@ -81,7 +86,9 @@ export function PitchFeed({ feed, frame, sideRoom, filters, onClearFilters }: Pi
       <GestureDetector gesture={pager.gesture}>
         <View collapsable={false} className={CLIPPED}>
           {nearPages.map((near) => {
-            const [card, video] = [cards[near], videos[near]];
+            const [card, video] = showsCards ? [cards[near], videos[near]] : [];
+            const isDrawn = isUnderWay || near === page;
+            const isAwaited = !showsCards && near === page;
             return (
               <SlidingPage
                 key={playerIndexOf(near)}
@@ -90,20 +97,27 @@ export function PitchFeed({ feed, frame, sideRoom, filters, onClearFilters }: Pi
                 offset={pager.offset}
                 height={height}
               >
-                {card && video && (isUnderWay || near === page) && (
-                  <PitchCard
-                    card={card}
+                {isDrawn && (video || isAwaited) && (
+                  <Picture
                     video={video}
                     playback={pool.playbackAt(near)}
                     frame={cardFrame}
                     // Another screen may need a player of its own.
                     hasPlayer={visible || near === page}
                     deferPoster={!isUnderWay}
+                  />
+                )}
+                {isDrawn && card && video && (
+                  <PitchCard
+                    card={card}
+                    video={video}
+                    playback={pool.playbackAt(near)}
                     onHold={setIsHeld}
                     onAsk={setQuestion}
                   />
                 )}
-                {near === cards.length && (
+                {isAwaited && <CardSkeleton />}
+                {showsCards && near === cards.length && (
                   <LastPage
                     feed={feed}
                     isFiltered={filterLabels(filters).length > 0}
@@ -115,15 +129,17 @@ export function PitchFeed({ feed, frame, sideRoom, filters, onClearFilters }: Pi
           })}
         </View>
       </GestureDetector>
-      <FeedControls
-        card={cards[page]}
-        isFirst={page === 0}
-        paused={paused}
-        isHeld={isHeld}
-        sideRoom={sideRoom}
-        onTurn={pager.turn}
-        onTogglePause={togglePause}
-      />
+      {showsCards && (
+        <FeedControls
+          card={cards[page]}
+          isFirst={page === 0}
+          paused={paused}
+          isHeld={isHeld}
+          sideRoom={sideRoom}
+          onTurn={pager.turn}
+          onTogglePause={togglePause}
+        />
+      )}
       {question && <StanceSheets question={question} onChange={setQuestion} />}
     </>
   );

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { StandingBanner } from '@/components/approval/StandingBanner';
 import { OfflineBanner } from '@/components/data/OfflineBanner';
-import { EmptyState, Header, IconButton, Screen } from '@/components/ui';
+import { DiscoverButton } from '@/components/discover/DiscoverButton';
+import { EmptyState, Header, Screen } from '@/components/ui';
 import { useTeamUpdates } from '@/hooks/useUpdates';
 import { useUser } from '@/store/session';
 import { UpdateList } from './UpdateList';
@@ -25,15 +26,8 @@ function TeamUpdates({ startupId }: { startupId: string }) {
 /** The founder's first tab. */
 export function UpdatesScreen() {
   const { startupId } = useUser();
-  const discover = (
-    <IconButton
-      icon="play-circle-outline"
-      label="Discover"
-      onPress={() => router.navigate('/discover')}
-    />
-  );
   return (
-    <Screen tab header={<Header title="Updates" actions={discover} />}>
+    <Screen tab header={<Header title="Updates" actions={<DiscoverButton />} />}>
       <OfflineBanner />
       {startupId && <StandingBanner />}
       {startupId ? (

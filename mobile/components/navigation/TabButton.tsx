@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { CountBadge, countLabel, Icon, Tap, Text } from '@/components/ui';
 import { textScaleLimits } from '@/design/tokens';
+import { prefetchDiscover } from '@/hooks/discover';
 import type { TabName } from '@/utils/roleRoutes';
 
 const TABS = {
@@ -32,6 +33,7 @@ export function TabButton({ name, selected, badge = 0, onPress }: TabButtonProps
       role="tab"
       aria-selected={selected}
       aria-label={badge > 0 ? `${label}, ${countLabel(badge)} new` : label}
+      onPressIn={name === 'discover' ? prefetchDiscover : undefined}
       onPress={onPress}
       className="flex-1 items-center justify-center gap-1"
     >

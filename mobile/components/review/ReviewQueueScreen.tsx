@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { OfflineBanner } from '@/components/data/OfflineBanner';
 import { PagedList } from '@/components/data/PagedList';
+import { DiscoverButton } from '@/components/discover/DiscoverButton';
 import { Avatar, Chip, EmptyState, Header, IconButton, Screen, Tap, Text } from '@/components/ui';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { usePagedRoute } from '@/hooks/useRouteQuery';
@@ -53,11 +54,7 @@ export function ReviewQueueScreen() {
         label="Product news"
         onPress={() => router.push('/staff/news')}
       />
-      <IconButton
-        icon="play-circle-outline"
-        label="Discover"
-        onPress={() => router.navigate('/discover')}
-      />
+      <DiscoverButton />
     </>
   );
   return (

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlayback } from '@/hooks/usePlayback';
 import type { Playback } from '@/services/video/Playback';
@@ -7,7 +8,8 @@ import { PlaybackView } from './PlaybackView';
 import { Poster } from './Poster';
 
 interface PictureProps {
-  video: Video;
+  /** Missing while it is being looked up, so that the player is ready when it is known. */
+  video?: Video;
   playback: Playback;
   frame: Size;
   hasPlayer?: boolean;
@@ -15,7 +17,13 @@ interface PictureProps {
 }
 
 /** A video in its frame, under its poster until it has a frame of its own to show. */
-export function Picture({ video, playback, frame, hasPlayer = true, deferPoster }: PictureProps) {
+export const Picture = memo(function Picture({
+  video,
+  playback,
+  frame,
+  hasPlayer = true,
+  deferPoster,
+}: PictureProps) {
   const hasFrame = usePlayback(playback, video, (state) => state.hasFrame);
 
   return (
@@ -23,7 +31,7 @@ export function Picture({ video, playback, frame, hasPlayer = true, deferPoster 
       aria-hidden
       className="absolute inset-0 items-center justify-center overflow-hidden bg-black"
     >
-      {!fillsFrame(video, frame) && (
+      {video && !fillsFrame(video, frame) && (
         <Image
           source={video.placeholder}
           blurRadius={24}
@@ -31,12 +39,12 @@ export function Picture({ video, playback, frame, hasPlayer = true, deferPoster 
           style={[StyleSheet.absoluteFill, { opacity: 0.6, transform: [{ scale: 1.2 }] }]}
         />
       )}
-      <View style={pictureSize(video, frame)}>
+      <View style={video ? pictureSize(video, frame) : frame}>
         {hasPlayer && <PlaybackView playback={playback} />}
         <View style={[StyleSheet.absoluteFill, { opacity: hasFrame ? 0 : 1 }]}>
-          <Poster video={video} deferred={deferPoster} />
+          {video && <Poster video={video} deferred={deferPoster} />}
         </View>
       </View>
     </View>
   );
-}
+});

@@ -123,9 +123,7 @@ export class Playback {
 
   unload(): void {
     if (!this.state.video) return;
-    this.loads++;
-    void this.player?.replaceAsync(null);
-    this.setWaiting(false);
+    this.empty();
     this.store.setState(IDLE_PLAYER);
   }
 
@@ -203,9 +201,14 @@ export class Playback {
   private fail(): void {
     if (!this.state.video) return;
     // Emptied, so that a video that recovers late cannot sound from behind its poster.
+    this.empty();
+    this.store.setState({ failed: true, hasFrame: false });
+  }
+
+  private empty(): void {
     this.loads++;
+    this.player?.pause();
     void this.player?.replaceAsync(null);
     this.setWaiting(false);
-    this.store.setState({ failed: true, hasFrame: false });
   }
 }

@@ -29,16 +29,20 @@ export class PlayerPool {
     muted: true,
     rate: 1,
   };
-  private page = 0;
+  private landedOn = 0;
   private heading = 0;
   private headingSinceMs = 0;
-  private arrivedAtMs = 0;
+  private arrivedAtMs: number | null = null;
   private flickingUntilMs = 0;
   private moving = false;
   private isScheduling = false;
 
   constructor() {
     this.playbacks.forEach(({ store }) => store.subscribe(() => this.schedule()));
+  }
+
+  get page(): number {
+    return this.landedOn;
   }
 
   playbackAt(page: number): Playback {
@@ -69,11 +73,11 @@ export class PlayerPool {
     }
     if (page !== this.page) {
       const now = Date.now();
-      const wasFlick = page > this.page && now - this.arrivedAtMs < LONGEST_FLICK_MS;
+      const wasFlick = page > this.page && now - (this.arrivedAtMs ?? now) < LONGEST_FLICK_MS;
       this.flickingUntilMs = wasFlick ? now + LONGEST_FLICK_MS : 0;
       this.arrivedAtMs = now;
     }
-    this.page = page;
+    this.landedOn = page;
     this.headTo(page);
   }
 
@@ -89,6 +93,8 @@ export class PlayerPool {
 
     const { videos, visible, paused, muted, rate } = this.settings;
     const { page, heading, moving } = this;
+    // The first card's view begins when there is something to see.
+    if (visible && this.playbackAt(page).state.hasFrame) this.arrivedAtMs ??= Date.now();
     const quality = qualityFor(useLink.getState().samples);
     const flicking = Date.now() < this.flickingUntilMs;
     const feed = { videos, page, heading, moving, flicking, visible, quality };

@@ -45,7 +45,7 @@ export interface FeedState {
 
 export type PlayerStep = 'keep' | 'load' | 'unload';
 
-const SAFE_LEAD_SEC = 1.5;
+const SAFE_LEAD_SEC = 1;
 
 export const holds = (player: Pick<PlayerState, 'video'>, video: Video | undefined): boolean =>
   video !== undefined && player.video?.urls.high === video.urls.high;
@@ -82,9 +82,13 @@ export function stepFor(
   const isLinkFree = canShareLink(watched, feed.videos[feed.heading]);
   const hasTurn = isNext
     ? isLinkFree || (feed.flicking && !watched.stalled)
-    : isLinkFree && isPrepared(playerAt(feed.page + 1), feed.videos[feed.page + 1]);
+    : isLinkFree &&
+      !feed.flicking &&
+      isPrepared(playerAt(feed.page + 1), feed.videos[feed.page + 1]);
 
   if (!isHeld) return hasTurn ? 'load' : 'unload';
+  // The card that was left may still be downloading, and the viewer is waiting for this one.
+  if (player.hasPlayed && !isPrepared(watched, feed.videos[feed.heading])) return 'unload';
   // It may be partly on screen, where a reload would flicker.
   if (feed.moving) return 'keep';
   // Loading afresh rewinds it and ends its download; what it had comes back from the cache.
