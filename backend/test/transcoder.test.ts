@@ -109,6 +109,19 @@ describe('a video as a phone saves it', () => {
     }
   });
 
+  test('fades a faintly tinted HDR highlight to white, and leaves a bright colour its hue', async () => {
+    const hlg = '-color_trc arib-std-b67 -color_primaries bt2020 -colorspace bt2020nc';
+    const { high } = await transcode(
+      await make(
+        `color=0xdee3e3:s=128x128:d=0.2,format=gbrp,drawbox=h=64:c=0xbfbf40:t=fill,scale=out_color_matrix=bt2020,format=yuv420p10le ${hlg}`,
+      ),
+    );
+    const frame = await firstFrame(high);
+    const [yellow, sky] = [await colourAt(frame, 0.5, 0.2), await colourAt(frame, 0.5, 0.8)];
+    expect(Math.max(...sky) - Math.min(...sky)).toBeLessThan(8);
+    expect(yellow[0] - yellow[2]).toBeGreaterThan(150);
+  });
+
   test('may be a silent WebM of odd size that does not know its own length', async () => {
     const output = await transcode(await make('testsrc=s=161x121:d=1 -c:v libvpx -live 1', 'webm'));
     expect(output).toMatchObject({ width: 160, height: 120, durationSec: 1 });

@@ -31,6 +31,9 @@ type Quality = typeof HIGH;
 /** The opening may run this far ahead of the rate, which bounds the wait for the first frame. */
 const OPENING_BURST_SEC = 0.6;
 const POSTER_CANDIDATES = 12;
+const PAPER_WHITE_NITS = 203;
+/** Phones record up to about 1,000 nits. */
+const HDR_HEADROOM = 5;
 
 /** Writes `VIDEO_FILES` into `folder`. Throws `MediaRefusal` when the input is at fault. */
 export async function transcodeVideo(input: string, folder: string): Promise<ProcessedVideo> {
@@ -83,15 +86,23 @@ function frameRateFor({ frameRate }: SourceVideo): number {
   return [24, 25].find((rate) => [1, 2].some((n) => Math.abs(frameRate / n - rate) < 0.4)) ?? 30;
 }
 
+/**
+ * HDR to linear light in which only what is over half of paper white is squeezed. Each channel is
+ * squeezed by itself, so that a bright sky fades to white as on film. `tonemap` keeps its tint.
+ */
+function squeezeHighlights(): string {
+  const toLinear = `zscale=min=2020_ncl:pin=2020:t=linear:p=bt709:npl=${PAPER_WHITE_NITS * HDR_HEADROOM}`;
+  const light = `(val/maxval*${HDR_HEADROOM})`;
+  const curve = `'maxval*if(lt(${light},0.5),${light},1-0.25/${light})'`;
+  return `${toLinear},format=gbrp16le,lutrgb=r=${curve}:g=${curve}:b=${curve}`;
+}
+
 /** Scales, then brings HDR, wide-gamut and full-range pictures to the BT.709 that we declare. */
 function toStandardColour({ colour, ...source }: SourceVideo, { width, height }: Size): string {
   const scale = `scale=${width}:${height}`;
   const toBt709 = 't=bt709:p=bt709:m=bt709:r=tv,format=yuv420p';
   if (colour.transfer === 'arib-std-b67' || colour.transfer === 'smpte2084') {
-    // HDR puts paper white at 203 nits; only the highlights above it need squeezing.
-    const toLinear = 'zscale=min=2020_ncl:pin=2020:t=linear:npl=203,format=gbrpf32le';
-    const squeeze = 'zscale=p=bt709,tonemap=mobius:param=0.5:peak=5:desat=0';
-    return `${scale},${toLinear},${squeeze},zscale=${toBt709}`;
+    return `${scale},${squeezeHighlights()},zscale=${toBt709}`;
   }
   // Players read an untagged picture as BT.709 when it is HD.
   const untagged = Math.min(source.width, source.height) >= 720 ? 'bt709' : 'bt601';
