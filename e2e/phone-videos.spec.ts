@@ -1,33 +1,38 @@
-import { UPLOAD_PART_BYTES } from '@founder-video/contract';
-import { readFileSync } from 'node:fs';
+import { runUpload } from '@founder-video/contract';
+import { readFile } from 'node:fs/promises';
 import { sampleMedia } from '../backend/test/support/sample-media';
 import { expect, test } from './support';
+import { currentCard, expectWatching } from './support/discover';
 import { makeMedia } from './support/media';
+import { fingerOn } from './support/touch';
 
 async function uploadVideo(server, staff, file) {
-  const bytes = readFileSync(file);
-  const { id } = await staff.call('createUpload', { body: { type: 'video', size: bytes.length } });
-  for (let n = 0; n * UPLOAD_PART_BYTES < bytes.length; n++) {
-    const body = new FormData();
-    body.append(
-      'part',
-      new Blob([bytes.subarray(n * UPLOAD_PART_BYTES, (n + 1) * UPLOAD_PART_BYTES)]),
-    );
-    const headers = { authorization: `Bearer ${staff.token}` };
-    await fetch(`${server.url}/api/uploads/${id}/parts/${n}`, { method: 'PUT', headers, body });
-  }
-  await staff.call('completeUpload', { params: { id } });
-  const state = async () => (await staff.call('getUpload', { params: { id } })).state;
-  await expect.poll(state, { timeout: 200_000 }).toBe('ready');
+  const bytes = await readFile(file);
+  const size = bytes.length;
+  const { id } = await runUpload({
+    size,
+    transport: {
+      create: () => staff.call('createUpload', { body: { type: 'video', size } }),
+      get: (id) => staff.call('getUpload', { params: { id } }),
+      complete: (id) => staff.call('completeUpload', { params: { id } }),
+      async sendPart(id, { n, start, end }) {
+        const body = new FormData();
+        body.append('part', new Blob([bytes.subarray(start, end)]));
+        const headers = { authorization: `Bearer ${staff.token}` };
+        const address = `${server.url}/api/uploads/${id}/parts/${n}`;
+        expect((await fetch(address, { method: 'PUT', headers, body })).ok).toBe(true);
+      },
+    },
+  });
   return id;
 }
 
 // They stand first in Discover, which the worker's other tests share.
 test.afterEach(({ server }) =>
-  server.sql(`update startups set status = 'suspended' where name like 'Phone video %'`),
+  server.sql(`update startups set status = 'suspended' where featured_rank < 0`),
 );
 
-test('videos as phones save them play upright as pitches in Discover', async ({
+test('videos as phones save them play upright, and whole unless they are portrait', async ({
   openApp,
   server,
 }) => {
@@ -42,32 +47,31 @@ test('videos as phones save them play upright as pitches in Discover', async ({
   );
   const videos = [
     { name: 'rotated.mov', file: rotated, width: 180, height: 320 },
+    { name: 'sideways.mp4', file: sideways, width: 320, height: 180 },
     ...sampleMedia.filter(({ type }) => type === 'video'),
   ];
   const staff = await server.staff();
-  const ids = await Promise.all(videos.map(({ file }) => uploadVideo(server, staff, file)));
-  for (const [index, pitchMediaId] of ids.entries()) {
-    const featuredRank = index - ids.length;
-    await server.startup({
-      name: `Phone video ${index}`,
-      pitchMediaId,
-      featured: true,
-      featuredRank,
-    });
-  }
+  await Promise.all(
+    videos.map(async ({ name, file }, index) => {
+      const pitchMediaId = await uploadVideo(server, staff, file);
+      const featuredRank = index - videos.length;
+      await server.startup({ name, pitchMediaId, featured: true, featuredRank });
+    }),
+  );
 
-  const page = await openApp({ as: await server.investor(), url: '/discover' });
-  for (const [index, { name, width, height }] of videos.entries()) {
-    const player = page.locator(`video[src*="${ids[index]}"]`);
-    await expect(player, name).toBeInViewport({ ratio: 0.5 });
-    await expect(player, name).toHaveJSProperty('paused', false);
-    const shown = await player.evaluate(
-      (video: HTMLVideoElement) =>
-        new Promise((resolve) =>
-          video.requestVideoFrameCallback((_, frame) => resolve(frame.width / frame.height)),
-        ),
+  const page = await openApp({ as: await server.investor() });
+  const finger = await fingerOn(page);
+  const player = currentCard(page).locator('video');
+  for (const { name, width, height } of videos) {
+    await expectWatching(page, name);
+    await expect
+      .poll(() => player.evaluate((video) => video.videoWidth / video.videoHeight), name)
+      .toBeCloseTo(width / height, 1);
+    const [drawn, frame] = [await player.boundingBox(), await currentCard(page).boundingBox()];
+    expect(drawn.width / drawn.height, name).toBeCloseTo(
+      width < height ? frame.width / frame.height : width / height,
+      1,
     );
-    expect(shown / (width / height), name).toBeCloseTo(1, 1);
-    await page.keyboard.press('ArrowDown');
+    await finger.swipe();
   }
 });
