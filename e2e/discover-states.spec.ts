@@ -46,7 +46,10 @@ test('Discover says when it is loading, has failed, is offline or has no match',
   await expectWatching(page, 'Tidewrap');
 });
 
-test('the longest card fits, and search keeps its results honest', async ({ openApp, server }) => {
+test('the longest card fits, and search never answers for other words', async ({
+  openApp,
+  server,
+}) => {
   const investor = await server.investor();
   const [{ posterUrl }] = (await investor.call('discover')).items;
   await server.startup({
@@ -81,15 +84,21 @@ test('the longest card fits, and search keeps its results honest', async ({ open
   await expect(page.getByRole('link').first()).toContainText(LONGEST_NAME);
   await checkScreen(page);
   await page.getByRole('searchbox').fill('zq'.repeat(40));
-  await expect(page.getByText(/^Nothing found/)).toBeVisible();
+  await expect(heading(page, 'No startups found')).toBeVisible();
   await checkScreen(page);
 
-  await page.context().setOffline(true);
+  const release = await holdBack(page, LIST);
   await page.getByRole('searchbox').fill('kilnly');
-  await page.waitForTimeout(1500);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  release();
+  await expect(page.getByRole('link')).toHaveText([/Kilnly/]);
+
+  await page.context().setOffline(true);
+  await page.getByRole('searchbox').fill('notaro');
+  await expect(heading(page, "You're offline")).toBeVisible();
   await checkScreen(page);
   await page.context().setOffline(false);
-  await expect(page.getByRole('link')).toHaveText([/Kilnly/]);
+  await expect(page.getByRole('link')).toHaveText([/Notaro/]);
 });
 
 for (const role of ['founder', 'staff'] as const) {

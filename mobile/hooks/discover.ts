@@ -1,11 +1,12 @@
 import type { DiscoverFilters, StartupCard } from '@founder-video/contract';
-import { keepPreviousData, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
 import { api } from '@/services/api';
 import { pagedKey, prefetchRoute } from '@/services/routeCache';
 import type { Playback } from '@/services/video/Playback';
 import { holds } from '@/utils/playback/schedule';
 import { videoOfPitch } from '@/utils/playback/video';
+import { useIsOnline } from './useIsOnline';
 import { prefetchPagedRoute, usePagedRoute, useRouteQuery, type PagedQuery } from './useRouteQuery';
 
 const FRESH_FOR_MS = 5 * 60_000;
@@ -36,8 +37,17 @@ export function prefetchDiscover(): void {
   prefetchPagedRoute('discover', { query: {} });
 }
 
+/** Earlier results stay only while their successors are on the way, and "none" never stays. */
 export function useStartupSearch(text: string): PagedQuery<StartupCard> {
-  return usePagedRoute('discover', { query: { q: text } }, { placeholderData: keepPreviousData });
+  const isOnline = useIsOnline();
+  return usePagedRoute(
+    'discover',
+    { query: { q: text } },
+    {
+      placeholderData: (earlier) =>
+        isOnline && earlier?.pages[0]?.items.length ? earlier : undefined,
+    },
+  );
 }
 
 export function useDiscoverCountries(enabled: boolean): UseQueryResult<{ countries: string[] }> {

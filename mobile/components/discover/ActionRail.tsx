@@ -2,6 +2,7 @@ import type { StartupCard } from '@founder-video/contract';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Icon, Tap, Text, type IconName } from '@/components/ui';
+import { textScaleLimits } from '@/design/tokens';
 import { useStance } from '@/hooks/useStance';
 import type { StanceQuestion } from './StanceSheets';
 
@@ -23,7 +24,7 @@ function RailButton({ icon, label, isSet = false, onPress }: RailButtonProps) {
         weight="semibold"
         tone="white"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={textScaleLimits.tabs}
       >
         {label}
       </Text>

@@ -4,31 +4,17 @@ import { Text } from '@/components/ui';
 import { startupFacts } from '@/utils/startupFacts';
 import { FeaturedMark } from './FeaturedMark';
 
-/** The card cannot scroll, so its text grows only so far; the profile has it at any size. */
-const MAX_TEXT_SCALE = 1.4;
-
 export function CardFacts({ card }: { card: StartupCard }) {
   return (
     <View pointerEvents="none" className="gap-0.5">
       {card.featured && <FeaturedMark className="mb-1.5" />}
-      <Text
-        variant="title"
-        aria-level={2}
-        tone="white"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      >
+      <Text variant="title" aria-level={2} tone="white" numberOfLines={2}>
         {card.name}
       </Text>
-      <Text tone="white" numberOfLines={3} maxFontSizeMultiplier={MAX_TEXT_SCALE} variant="small">
+      <Text tone="white" numberOfLines={3} variant="small">
         {card.tagline}
       </Text>
-      <Text
-        variant="detail"
-        tone="secondary"
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        className="mt-0.5"
-      >
+      <Text variant="detail" tone="secondary" numberOfLines={1} className="mt-0.5">
         {startupFacts(card)}
       </Text>
     </View>

@@ -1,14 +1,9 @@
 import { View } from 'react-native';
-import { Skeleton } from '@/components/ui';
+import { Skeleton, SkeletonGroup } from '@/components/ui';
 
 export function CardSkeleton() {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading startups"
-      className="flex-1 justify-end gap-3 px-4 pb-7"
-    >
+    <SkeletonGroup aria-label="Loading startups" className="flex-1 justify-end gap-3 px-4 pb-7">
       <Skeleton className="h-7 w-2/5" />
       <Skeleton className="h-4 w-4/5" />
       <Skeleton className="h-3 w-1/2" />
@@ -16,6 +11,6 @@ export function CardSkeleton() {
         <Skeleton className="h-12 flex-1 rounded-control" />
         <Skeleton className="h-12 flex-1 rounded-control" />
       </View>
-    </View>
+    </SkeletonGroup>
   );
 }

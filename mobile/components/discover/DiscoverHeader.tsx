@@ -46,7 +46,8 @@ export function DiscoverHeader({
             variant={isOwnTab ? 'title' : 'heading'}
             tone="white"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.1}
+            // As in the platforms' own bars, which have no room to grow.
+            allowFontScaling={false}
           >
             Discover
           </Text>

@@ -2,15 +2,16 @@ import type { DiscoverFilters } from '@founder-video/contract';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueryState } from '@/components/data/QueryState';
+import { Pinned } from '@/components/ui';
 import { ThemeScope } from '@/design/ThemeScope';
 import { sizes } from '@/design/tokens';
 import { useDiscoverFeed } from '@/hooks/discover';
 import type { Size } from '@/utils/playback/video';
 import { CardSkeleton } from './CardSkeleton';
-import { DiscoverHeader } from './DiscoverHeader';
+import { DiscoverHeader, HEADER_HEIGHT } from './DiscoverHeader';
 import { FilterSheet } from './FilterSheet';
 import { NoStartups } from './NoStartups';
 import { PitchFeed } from './PitchFeed';
@@ -32,7 +33,7 @@ export function DiscoverScreen() {
   const clearFilters = () => setFilters({});
 
   const window = useWindowDimensions();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const [area, setArea] = useState({
     width: window.width,
     height: window.height - sizes.tabBar - bottom,
@@ -50,12 +51,14 @@ export function DiscoverScreen() {
     >
       {isFocused && <StatusBar style="light" />}
       <View className="flex-1" style={{ width: frame.width }}>
-        <DiscoverHeader
-          filters={filters}
-          hasVideo={hasFeed}
-          onFilter={() => setIsFiltering(true)}
-          onClearFilters={clearFilters}
-        />
+        <Pinned>
+          <DiscoverHeader
+            filters={filters}
+            hasVideo={hasFeed}
+            onFilter={() => setIsFiltering(true)}
+            onClearFilters={clearFilters}
+          />
+        </Pinned>
         {hasFeed ? (
           <PitchFeed
             key={JSON.stringify(filters)}
@@ -66,15 +69,19 @@ export function DiscoverScreen() {
             onClearFilters={clearFilters}
           />
         ) : (
-          <QueryState query={feed} skeleton={<CardSkeleton />}>
-            {() => (
-              <NoStartups
-                filters={filters}
-                onClearFilters={clearFilters}
-                onRefresh={feed.restart}
-              />
-            )}
-          </QueryState>
+          <ScrollView
+            contentContainerStyle={{ flexGrow: 1, paddingTop: top + HEADER_HEIGHT + sizes.gutter }}
+          >
+            <QueryState query={feed} skeleton={<CardSkeleton />}>
+              {() => (
+                <NoStartups
+                  filters={filters}
+                  onClearFilters={clearFilters}
+                  onRefresh={feed.restart}
+                />
+              )}
+            </QueryState>
+          </ScrollView>
         )}
       </View>
       <FilterSheet

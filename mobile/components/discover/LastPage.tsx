@@ -25,9 +25,9 @@ export function LastPage({ feed, isFiltered, onClearFilters }: LastPageProps) {
   }
 
   return (
-    <View className="flex-1 items-center justify-center gap-2 px-8">
+    <View className="flex-1 items-center justify-center gap-2 px-8 pt-16">
       <IconDisc icon="checkmark-done" />
-      <Text variant="title" aria-level={2} maxFontSizeMultiplier={1.4} className="mt-2 text-center">
+      <Text variant="title" aria-level={2} className="mt-2 text-center">
         You've seen everything
       </Text>
       <Text variant="small" tone="muted" className="max-w-80 text-center">

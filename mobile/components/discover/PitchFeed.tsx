@@ -1,8 +1,6 @@
 import type { DiscoverFilters } from '@founder-video/contract';
 import { useScrollToTop } from 'expo-router';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Picture } from '@/components/video/Picture';
 import { SEEK_STEP_SEC } from '@/components/video/SeekBar';
@@ -13,18 +11,15 @@ import { useIsScreenVisible } from '@/hooks/usePlayback';
 import { useOverlay } from '@/store/overlay';
 import { toggleSound, useSound } from '@/store/sound';
 import { filterLabels } from '@/utils/discoverFilters';
-import { playerIndexOf } from '@/utils/playback/schedule';
 import type { Size } from '@/utils/playback/video';
 import { CardSkeleton } from './CardSkeleton';
 import { FeedControls } from './FeedControls';
+import { FeedPages } from './FeedPages';
 import { LastPage } from './LastPage';
 import { PitchCard } from './PitchCard';
-import { SlidingPage } from './SlidingPage';
 import { StanceSheets, type StanceQuestion } from './StanceSheets';
 
 const HELD_RATE = 2;
-/** A browser still scrolls a box whose overflow is merely hidden, to reach a focused button. */
-const CLIPPED = 'flex-1 overflow-hidden web:overflow-clip';
 
 interface PitchFeedProps {
   feed: DiscoverFeed;
@@ -64,10 +59,10 @@ export function PitchFeed({ feed, frame, sideRoom, filters, onClearFilters }: Pi
     });
   }, [hasSheetOpen, isHeld, muted, paused, pool, visible]);
 
-  const playback = pool.playbackAt(page);
+  const watched = pool.playbackAt(page);
   useBrowserInput(visible && !hasSheetOpen, {
     turn: pager.turn,
-    seekBy: (steps) => playback.seek(playback.state.position + steps * SEEK_STEP_SEC),
+    seekBy: (steps) => watched.seek(watched.state.position + steps * SEEK_STEP_SEC),
     togglePause,
     toggleSound,
   });
@@ -78,57 +73,45 @@ export function PitchFeed({ feed, frame, sideRoom, filters, onClearFilters }: Pi
   // The first video is asked for before its card is drawn.
   const showsCards = useDeferredValue(cards.length > 0, false) && cards.length > 0;
   const cardFrame = useMemo(() => ({ width, height }), [width, height]);
-  // In player order, so that no view moves in the tree as the pages turn.
-  const nearPages = [page - 1, page, page + 1].sort((a, b) => playerIndexOf(a) - playerIndexOf(b));
+
+  function drawPage(near: number) {
+    if (showsCards && near === cards.length) {
+      const isFiltered = filterLabels(filters).length > 0;
+      return <LastPage feed={feed} isFiltered={isFiltered} onClearFilters={onClearFilters} />;
+    }
+    const [card, video] = showsCards ? [cards[near], videos[near]] : [];
+    if (near !== page && !(card && isUnderWay)) return null;
+    const playback = pool.playbackAt(near);
+    return (
+      <>
+        <Picture
+          video={video}
+          playback={playback}
+          frame={cardFrame}
+          // Another screen may need a player of its own.
+          hasPlayer={visible || near === page}
+          deferPoster={!isUnderWay}
+        />
+        {card && video ? (
+          <PitchCard
+            card={card}
+            video={video}
+            playback={playback}
+            onHold={setIsHeld}
+            onAsk={setQuestion}
+          />
+        ) : (
+          <CardSkeleton />
+        )}
+      </>
+    );
+  }
 
   return (
     <>
-      <GestureDetector gesture={pager.gesture}>
-        <View collapsable={false} className={CLIPPED}>
-          {nearPages.map((near) => {
-            const [card, video] = showsCards ? [cards[near], videos[near]] : [];
-            const isDrawn = isUnderWay || near === page;
-            const isAwaited = !showsCards && near === page;
-            return (
-              <SlidingPage
-                key={playerIndexOf(near)}
-                page={near}
-                isCurrent={near === page}
-                offset={pager.offset}
-                height={height}
-              >
-                {isDrawn && (video || isAwaited) && (
-                  <Picture
-                    video={video}
-                    playback={pool.playbackAt(near)}
-                    frame={cardFrame}
-                    // Another screen may need a player of its own.
-                    hasPlayer={visible || near === page}
-                    deferPoster={!isUnderWay}
-                  />
-                )}
-                {isDrawn && card && video && (
-                  <PitchCard
-                    card={card}
-                    video={video}
-                    playback={pool.playbackAt(near)}
-                    onHold={setIsHeld}
-                    onAsk={setQuestion}
-                  />
-                )}
-                {isAwaited && <CardSkeleton />}
-                {showsCards && near === cards.length && (
-                  <LastPage
-                    feed={feed}
-                    isFiltered={filterLabels(filters).length > 0}
-                    onClearFilters={onClearFilters}
-                  />
-                )}
-              </SlidingPage>
-            );
-          })}
-        </View>
-      </GestureDetector>
+      <FeedPages pager={pager} page={page} frame={frame}>
+        {drawPage}
+      </FeedPages>
       {showsCards && (
         <FeedControls
           card={cards[page]}

@@ -13,14 +13,14 @@ export function SearchResult({ card }: { card: StartupCard }) {
       onPress={() => router.push(`/startups/${card.id}`)}
       className="mx-4 flex-row items-center gap-3 border-b border-line py-3"
     >
-      <View className="h-[76px] w-14 overflow-hidden rounded-xl bg-soft">
+      <View className="h-[76px] w-14 self-start overflow-hidden rounded-xl bg-soft">
         <Poster video={card} />
       </View>
       <View className="flex-1 gap-0.5">
-        <Text weight="bold" numberOfLines={2}>
+        <Text weight="bold" numberOfLines={3}>
           {card.name}
         </Text>
-        <Text variant="small" tone="secondary" numberOfLines={2}>
+        <Text variant="small" tone="secondary">
           {card.tagline}
         </Text>
         <Text variant="detail" tone="muted">

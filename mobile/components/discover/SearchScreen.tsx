@@ -32,7 +32,7 @@ export function SearchScreen() {
         </View>
       }
     >
-      <OfflineBanner />
+      {results.items.length > 0 && <OfflineBanner />}
       <PagedList
         query={results}
         keyboardDismissMode="on-drag"
@@ -43,7 +43,7 @@ export function SearchScreen() {
           sought ? (
             <EmptyState
               icon="search"
-              title={`Nothing found for “${sought}”`}
+              title="No startups found"
               message="Try a startup's name, or a word for what it does."
               action={{ label: 'Show all startups', onPress: () => setText('') }}
             />

@@ -23,7 +23,7 @@ export function Captions({ video, playback, cues }: CaptionsProps) {
       pointerEvents="none"
       className="max-w-full self-start rounded-lg bg-black/75 px-2.5 py-1"
     >
-      <Text tone="white" weight="semibold" maxFontSizeMultiplier={1.5}>
+      <Text tone="white" weight="semibold">
         {caption}
       </Text>
     </View>

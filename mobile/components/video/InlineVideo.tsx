@@ -2,7 +2,7 @@ import type { CaptionCue } from '@founder-video/contract';
 import { useEffect, useEffectEvent, useId, useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { create } from 'zustand';
-import { Tap, Text } from '@/components/ui';
+import { Pinned, Tap, Text } from '@/components/ui';
 import { cn } from '@/design/cn';
 import { ThemeScope } from '@/design/ThemeScope';
 import { playTime, type Video } from '@/utils/playback/video';
@@ -59,13 +59,15 @@ export function InlineVideo({
       }}
     >
       {inUse ? (
-        <InlinePlayer
-          video={video}
-          label={label}
-          captions={captions}
-          frame={frame}
-          onEnd={() => useInUse.setState(null, true)}
-        />
+        <Pinned>
+          <InlinePlayer
+            video={video}
+            label={label}
+            captions={captions}
+            frame={frame}
+            onEnd={() => useInUse.setState(null, true)}
+          />
+        </Pinned>
       ) : (
         <>
           <Tap

@@ -25,13 +25,7 @@ export function PlaybackTrouble({ video, playback }: { video: Video; playback: P
           role="alert"
           className="max-w-full flex-row items-center gap-3 rounded-full bg-black/80 py-2 pl-5 pr-2"
         >
-          <Text
-            variant="small"
-            tone="white"
-            weight="semibold"
-            maxFontSizeMultiplier={1.4}
-            className="shrink"
-          >
+          <Text variant="small" tone="white" weight="semibold" className="shrink">
             {isOnline ? "This video couldn't be played." : 'Videos need a connection.'}
           </Text>
           <Button label="Retry" icon="refresh" size="sm" onPress={() => playback.reload()} />
