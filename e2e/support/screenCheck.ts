@@ -61,13 +61,15 @@ export async function checkScreen(page: Page, route?: string) {
   for (const [index, { colorScheme, viewport, textScale, axe }] of PHONES.entries()) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
-    await setTextScale(page, textScale);
     await twoFrames(page);
     const phone = `${new URL(page.url()).pathname}: ${colorScheme}, ${viewport.width} wide, text at ${textScale * 100}%`;
-    const findFaults = async () => [
-      ...(await page.evaluate(findLayoutFaults)),
-      ...(axe ? await findViolations(page) : []),
-    ];
+    const findFaults = async () => {
+      // On every try, since a screen may lower its text's limit once it has measured itself.
+      await setTextScale(page, textScale);
+      await twoFrames(page);
+      const faults = await page.evaluate(findLayoutFaults);
+      return axe ? [...faults, ...(await findViolations(page))] : faults;
+    };
     await expect
       .configure({ soft: true })
       .poll(findFaults, { ...SETTLING, message: phone })
