@@ -24,7 +24,7 @@ function RailButton({ icon, label, isSet = false, onPress }: RailButtonProps) {
         weight="semibold"
         tone="white"
         numberOfLines={1}
-        maxFontSizeMultiplier={textScaleLimits.tabs}
+        maxFontSizeMultiplier={textScaleLimits.tabBar}
       >
         {label}
       </Text>

@@ -11,9 +11,11 @@ import { SlidingPage } from './SlidingPage';
 /** A browser still scrolls a box whose overflow is merely hidden, to reach a focused button. */
 const CLIPPED = 'flex-1 overflow-hidden web:overflow-clip';
 
+const SMALL_PHONE_TEXT_LIMIT = 1.2;
+
 /** A card cannot scroll, so its text grows only so far; the profile has it at any size. */
 const textLimitWithin = ({ width, height }: Size): number =>
-  width < 360 || height < 680 ? textScaleLimits.tabs : textScaleLimits.pinned;
+  width < 360 || height < 680 ? SMALL_PHONE_TEXT_LIMIT : textScaleLimits.pinned;
 
 interface FeedPagesProps {
   pager: SwipePager;
