@@ -100,7 +100,7 @@ test('files picked offline wait, go up a part at a time on reconnect, and are pu
   );
   await press('Library');
   await screen.findByText('This video is too long. The limit is 60 seconds.');
-  await waitFor(() => expect(screen.getAllByText(/^Paused/)).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByText(/^Paused/).length).toBe(2));
   expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
   expect(mockResize).toHaveBeenCalledWith({ height: 2048 });
   expect(picker.launchImageLibraryAsync.mock.lastCall[0]).toMatchObject({
@@ -111,7 +111,7 @@ test('files picked offline wait, go up a part at a time on reconnect, and are pu
   // The system may empty the picker's cache at any time.
   files.delete(VIDEO.uri);
   phone.setOnline(true);
-  await waitFor(() => expect(screen.getAllByText('Ready')).toHaveLength(2), { timeout: 90_000 });
+  await waitFor(() => expect(screen.getAllByText('Ready').length).toBe(2), { timeout: 90_000 });
   expect(reads).toHaveLength(4);
   expect(Math.max(...reads)).toBe(UPLOAD_PART_BYTES);
 

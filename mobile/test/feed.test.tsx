@@ -64,7 +64,7 @@ test('a comment written offline survives a restart as Pending, then is published
   await server.addFault({ fault: 'drop-answer', match: 'POST .*/comments', times: 1 });
   await act(async () => phone.setOnline(true));
   await expectGone(WORDING.pending);
-  expect(screen.getAllByText('Written on a plane')).toHaveLength(1);
+  expect(screen.getAllByText('Written on a plane').length).toBe(1);
   await screen.findByLabelText('1 comment');
   expect(await published()).toMatchObject([{ author: 'Investor 1', text: 'Written on a plane' }]);
 });

@@ -6,7 +6,7 @@ import { killApp, phone, renderApp, server } from './support/app';
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const type = async (text) =>
   fireEvent.changeText(await screen.findByLabelText('Write a message'), text);
-const gone = (text) => waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+const gone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 const message = (id, text) => ({ params: { id }, body: { clientId: randomUUID(), text } });
 
 async function converse(investorValues = {}) {
@@ -150,6 +150,6 @@ test('a message is reported from its menu, and a failed report keeps its note', 
   await type('Too late');
   await press('Send');
   await screen.findByText('Not sent');
-  await waitFor(() => expect(screen.getAllByText(READ_ONLY_REASONS.unavailable)).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByText(READ_ONLY_REASONS.unavailable).length).toBe(2));
   expect(screen.getByText('Too late')).toBeOnTheScreen();
 });

@@ -18,6 +18,8 @@ export default class Environment extends PhoneEnvironment {
     this.#track(phoneSide);
     if (!this.#isOnline) return phoneSide.destroy();
     const { port } = new URL(await this.#serverUrl());
+    // It may have been cut while the server started. A socket piped into it would never close.
+    if (phoneSide.destroyed) return;
     const serverSide = this.#track(connect(port, '127.0.0.1'));
     phoneSide.on('close', () => serverSide.destroy());
     serverSide.on('close', () => phoneSide.end());
