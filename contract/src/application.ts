@@ -19,7 +19,7 @@ export const applicationRoutes = {
   apply: {
     method: 'post',
     path: '/applications',
-    summary: 'Apply as a startup',
+    summary: 'Apply as a startup; the same clientId corrects it until its review begins',
     body: applicationSchema,
   },
 } satisfies RouteTable;

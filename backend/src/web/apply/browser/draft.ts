@@ -12,7 +12,8 @@ interface Draft {
   texts: Row;
   lists: Record<string, Row[]>;
   video?: VideoDraft;
-  attempt?: { contents: string; clientId: string };
+  /** From the first try to send it, which may have arrived even if no answer came. */
+  attempt?: { clientId: string; videoId?: string };
 }
 
 const KEY = 'application';
@@ -41,12 +42,16 @@ const randomId = () =>
     (crypto.getRandomValues(new Uint8Array(1))[0]! % 16).toString(16),
   );
 
-/** The same for a retry, so that it arrives once, and new after an edit, so that none is dropped. */
-export function clientIdOfDraft(): string {
-  const contents = JSON.stringify([draft.texts, draft.lists, draft.video?.size]);
-  if (draft.attempt?.contents !== contents) draft.attempt = { contents, clientId: randomId() };
+/** Every try has the same id, so a later one corrects an earlier one that did arrive. */
+export function noteAttempt(): string {
+  draft.attempt = { clientId: draft.attempt?.clientId ?? randomId(), videoId: draft.video?.id };
   saveDraft();
   return draft.attempt.clientId;
+}
+
+export function forgetAttempt(): void {
+  draft.attempt = undefined;
+  saveDraft();
 }
 
 export const forgetDraft = (): void => withStorage((storage) => storage.removeItem(KEY));

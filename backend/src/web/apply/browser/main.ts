@@ -2,7 +2,7 @@ import './no-eval';
 import { applicationSchema } from '@founder-video/contract';
 import type { z } from 'zod';
 import { call, type CallError } from './call';
-import { clientIdOfDraft, draft, forgetDraft } from './draft';
+import { draft, forgetAttempt, forgetDraft, noteAttempt } from './draft';
 import { byId, setUpFields, showErrors } from './fields';
 import { clearVideo, setUpVideo, video } from './video';
 
@@ -37,8 +37,9 @@ function turnTo(control: HTMLElement | undefined): void {
 
 async function send(application: Application): Promise<void> {
   sendButton.disabled = true;
+  formError.textContent = '';
   try {
-    await call('apply', { body: { ...application, clientId: clientIdOfDraft() } });
+    await call('apply', { body: { ...application, clientId: noteAttempt() } });
     forgetDraft();
     form.hidden = true;
     byId('confirmation-email').textContent = application.contactEmail;
@@ -47,6 +48,11 @@ async function send(application: Application): Promise<void> {
   } catch (error) {
     const { status, message, fields } = error as CallError;
     if (status === 404) clearVideo(message);
+    if (fields.clientId) {
+      forgetAttempt();
+      clearVideo();
+      sendButton.textContent = 'Send as a new application';
+    }
     turnTo(status === 404 ? check().firstFault : showErrors(fields));
     formError.textContent = `${message} What you typed is still here.`;
   } finally {

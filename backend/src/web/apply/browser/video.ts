@@ -116,6 +116,9 @@ export function setUpVideo(listener: () => void): void {
     if (refusal) become({ ...video, refusal });
     else void upload(file, file);
   };
-  if (draft.video) void upload(draft.video);
-  else clearVideo();
+  if (!draft.video) return clearVideo();
+  if (draft.video.id !== draft.attempt?.videoId) return void upload(draft.video);
+  // If that try arrived, the video is part of the application and no longer listed as an upload.
+  show(draft.video.name, 'Ready');
+  become({ readyId: draft.video.id });
 }
