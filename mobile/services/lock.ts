@@ -9,6 +9,8 @@ export const FREE_TRIES = 5;
 const WAIT_MS = 60_000;
 const AWAY_MS = 5 * 60_000;
 
+/** How far a network time update may set the clock back. */
+const CLOCK_SLACK_MS = 2_000;
 const KEY = 'lock';
 const NO_FAILURES = { failedAttempts: 0, lockedUntil: null };
 
@@ -26,7 +28,7 @@ async function change(changes: Partial<LocalLock>): Promise<void> {
 }
 
 async function forget(): Promise<void> {
-  useLock.setState({ stage: 'setup', saved: null });
+  useLock.setState({ stage: 'setup', saved: null, waitEndsAt: 0 });
   await secureStorage.remove(KEY);
 }
 
@@ -38,6 +40,8 @@ export async function restoreLock(): Promise<void> {
   const text = await secureStorage.get(KEY);
   const saved = text ? (JSON.parse(text) as LocalLock) : null;
   useLock.setState({ stage: saved ? 'locked' : 'setup', saved, leftAt: null });
+  // Only the clock could say how long the app was closed, so an unfinished wait starts over.
+  if (saved?.lockedUntil) startWait();
 }
 
 export async function setPasscode(passcode: string): Promise<void> {
@@ -50,12 +54,17 @@ export function setBiometricsEnabled(biometricsEnabled: boolean): Promise<void> 
   return change({ biometricsEnabled });
 }
 
+function startWait(): void {
+  useLock.setState({ waitEndsAt: performance.now() + WAIT_MS });
+}
+
 export function remainingWaitMs(): number {
-  const { saved } = useLock.getState();
-  const remaining = Math.max(0, (saved?.lockedUntil ?? 0) - Date.now());
-  // A clock that was set back would otherwise turn the minute into hours.
-  if (remaining > WAIT_MS) void change({ lockedUntil: Date.now() + WAIT_MS });
-  return Math.min(remaining, WAIT_MS);
+  return Math.max(0, useLock.getState().waitEndsAt - performance.now());
+}
+
+/** Spares the next launch a wait that is over. */
+export async function noteWaitServed(): Promise<void> {
+  if (remainingWaitMs() === 0) await change({ lockedUntil: null });
 }
 
 /** From the fifth wrong try on, each one starts a new wait. */
@@ -68,6 +77,7 @@ export async function checkPasscode(passcode: string): Promise<boolean> {
   const lockedUntil = failedAttempts >= FREE_TRIES ? Date.now() + WAIT_MS : null;
   // Saved before the answer shows, so that killing the app does not undo a wrong try.
   await change(isRight ? NO_FAILURES : { failedAttempts, lockedUntil });
+  if (!isRight && lockedUntil) startWait();
   return isRight;
 }
 
@@ -81,12 +91,13 @@ export function unlock(): void {
 /** Only `background` starts the clock: a Face ID prompt makes the app `inactive`. */
 export function noteAppState(state: AppStateStatus): void {
   const { leftAt, saved, stage } = useLock.getState();
-  if (state === 'background')
-    useLock.setState({ leftAt: leftAt ?? { date: Date.now(), uptime: performance.now() } });
+  const now = { clock: Date.now(), uptime: performance.now() };
+  if (state === 'background') useLock.setState({ leftAt: leftAt ?? now });
   if (state !== 'active' || leftAt === null) return;
 
-  // Both clocks are asked: the phone's can be set back, and the app's may stop while it sleeps.
-  const awayMs = [Date.now() - leftAt.date, performance.now() - leftAt.uptime];
-  const mustLock = saved !== null && awayMs.some((ms) => ms > AWAY_MS || ms < 0);
+  // Uptime may stand still while the phone sleeps, so it serves only to catch a clock set back.
+  const awayMs = now.clock - leftAt.clock;
+  const wasSetBack = awayMs < now.uptime - leftAt.uptime - CLOCK_SLACK_MS;
+  const mustLock = saved !== null && (awayMs > AWAY_MS || wasSetBack);
   useLock.setState({ leftAt: null, stage: mustLock ? 'locked' : stage });
 }

@@ -8,18 +8,25 @@ export interface LocalLock {
   passcodeHash: PasscodeHash;
   biometricsEnabled: boolean;
   failedAttempts: number;
-  /** Milliseconds since 1970. */
+  /** Milliseconds since 1970, and null once the wait has been served. */
   lockedUntil: number | null;
 }
 
 interface LockState {
   stage: 'setup' | 'locked' | 'open';
   saved: LocalLock | null;
-  /** When the app went to the background, while it is there. */
-  leftAt: { date: number; uptime: number } | null;
+  /** By `performance.now()`, which setting the phone's clock does not move. */
+  waitEndsAt: number;
+  /** When the app went to the background, by both clocks, while it is there. */
+  leftAt: { clock: number; uptime: number } | null;
 }
 
-export const useLock = create<LockState>(() => ({ stage: 'setup', saved: null, leftAt: null }));
+export const useLock = create<LockState>(() => ({
+  stage: 'setup',
+  saved: null,
+  waitEndsAt: 0,
+  leftAt: null,
+}));
 
 /** True while a passcode screen hides the app: nothing may play, open or count as seen. */
 export function useIsLocked(): boolean {

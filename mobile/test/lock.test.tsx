@@ -15,6 +15,7 @@ import {
 const MINUTE = 60_000;
 const BIOMETRICS = Platform.OS === 'ios' ? 'Touch ID' : 'biometrics';
 const realNow = Date.now;
+const realUptime = performance.now;
 
 async function press(name: string) {
   fireEvent.press(await screen.findByRole('button', { name }));
@@ -33,13 +34,20 @@ function moveClock(ms: number) {
   Date.now = () => realNow() + offset;
 }
 
-async function leaveFor(ms: number, state: 'background' | 'inactive' = 'background') {
+function moveUptime(ms: number) {
+  const offset = performance.now() + ms - realUptime();
+  performance.now = () => realUptime() + offset;
+}
+
+/** `uptimeMs` is the time that the phone spent awake, whatever its clock was set to. */
+async function leaveFor(clockMs: number, { state = 'background', uptimeMs = 0 } = {}) {
   const running = Date.now;
   const start = running();
   await act(async () => {
     Date.now = () => start;
     phone.setAppState(state);
-    Date.now = () => start + ms;
+    Date.now = () => start + clockMs;
+    moveUptime(uptimeMs);
     phone.setAppState('active');
     Date.now = running;
   });
@@ -52,21 +60,28 @@ async function restart(options = {}) {
 
 afterEach(() => {
   Date.now = realNow;
+  performance.now = realUptime;
 });
 
 test('it locks after more than five minutes in the background, and not before', async () => {
   await openSettings();
   await leaveFor(5 * MINUTE);
   expect(isLocked()).toBe(false);
-  await leaveFor(60 * MINUTE, 'inactive');
+  await leaveFor(60 * MINUTE, { state: 'inactive' });
   expect(isLocked()).toBe(false);
 
   await leaveFor(5 * MINUTE + 1);
   expect(isLocked()).toBe(true);
   expect(screen.queryByText('Display name')).toBeNull();
+});
+
+test('setting the clock back does not hide the time away', async () => {
+  await openSettings();
+  await leaveFor(-MINUTE);
+  expect(isLocked()).toBe(true);
 
   await enterPasscode();
-  await leaveFor(-MINUTE);
+  await leaveFor(MINUTE, { uptimeMs: 60 * MINUTE });
   expect(isLocked()).toBe(true);
 });
 
@@ -124,16 +139,28 @@ test('restarts clear neither the wrong tries nor the wait, which also stops biom
   expect(screen.getByLabelText('1')).toBeDisabled();
   expect(isLocked()).toBe(true);
 
-  moveClock(MINUTE);
+  moveUptime(MINUTE);
   await waitFor(() => expect(screen.getByLabelText('1')).toBeEnabled());
   await type('000000');
   await screen.findByText(/Too many wrong tries/);
+});
 
-  // Setting the clock back a day costs one more minute, not a day.
-  moveClock(-24 * 60 * MINUTE);
+test('the wait takes a minute wherever the clock is set, and is not served twice', async () => {
+  await renderApp({ as: await server.investor(), url: '/settings', locked: true });
+  await screen.findByText('Enter your passcode');
+  for (let tries = 0; tries < 5; tries++) await type('000000');
+  const countdown = (await screen.findByText(/Too many wrong tries/)).props.children;
+
+  moveClock(60 * MINUTE);
+  await waitFor(() => expect(screen.queryByText(countdown) === null).toBe(true));
+  expect(screen.getByLabelText('1')).toBeDisabled();
   await restart();
-  moveClock(MINUTE);
-  await waitFor(() => expect(screen.getByLabelText('1')).toBeEnabled());
+  expect(await screen.findByLabelText('1')).toBeDisabled();
+
+  moveClock(-24 * 60 * MINUTE);
+  moveUptime(MINUTE);
+  await waitFor(() => expect(JSON.parse(phone.keychain.get('lock')).lockedUntil).toBeNull());
+  await restart();
   await type(PASSCODE);
   expect(isLocked()).toBe(false);
 });
