@@ -33,6 +33,8 @@ export type MediaItem = z.infer<typeof mediaItemSchema>;
 /** A clip that a phone calls 60 s probes as 60.1 s. */
 export const LONGEST_VIDEO_SEC = LIMITS.videoSeconds + 0.5;
 
+export const VIDEO_LIMITS = `${LIMITS.videoSeconds} seconds and ${LIMITS.mediaBytes / 2 ** 20} MB`;
+
 /** The app says these before it uploads anything, and the server when it sees the file. */
 export const MEDIA_REFUSALS = {
   empty: 'This file is empty.',

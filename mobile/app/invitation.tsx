@@ -1,5 +1,3 @@
-import { lazy } from 'react';
+import { lazyScreen } from '@/components/navigation/lazyScreen';
 
-export default lazy(() =>
-  import('@/components/auth/InvitationScreen').then((m) => ({ default: m.InvitationScreen })),
-);
+export default lazyScreen('InvitationScreen', () => import('@/components/auth/InvitationScreen'));

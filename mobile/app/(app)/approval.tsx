@@ -1,5 +1,3 @@
-import { lazy } from 'react';
+import { lazyScreen } from '@/components/navigation/lazyScreen';
 
-export default lazy(() =>
-  import('@/components/approval/ApprovalScreen').then((m) => ({ default: m.ApprovalScreen })),
-);
+export default lazyScreen('ApprovalScreen', () => import('@/components/approval/ApprovalScreen'));

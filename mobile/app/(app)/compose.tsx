@@ -1,5 +1,3 @@
-import { lazy } from 'react';
+import { lazyScreen } from '@/components/navigation/lazyScreen';
 
-export default lazy(() =>
-  import('@/components/compose/ComposeScreen').then((m) => ({ default: m.ComposeScreen })),
-);
+export default lazyScreen('ComposeScreen', () => import('@/components/compose/ComposeScreen'));

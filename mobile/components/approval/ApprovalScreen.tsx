@@ -2,6 +2,7 @@ import { LIMITS, routes, type OwnStartup } from '@founder-video/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { OfflineBanner } from '@/components/data/OfflineBanner';
 import { QueryState } from '@/components/data/QueryState';
 import { ProfilePreview } from '@/components/profile/ProfilePreview';
 import { PromptSheet } from '@/components/review/PromptSheet';
@@ -9,11 +10,16 @@ import { Button, EmptyState, Header, Notice, Screen } from '@/components/ui';
 import { useDecision } from '@/hooks/useDecision';
 import { useOwnStartup } from '@/hooks/useOwnStartup';
 import { confirm } from '@/store/overlay';
-import { standingOf } from './StandingBanner';
+import { standingOf } from './standingOf';
 
 type Revision = NonNullable<OwnStartup['revision']>;
 
-const header = <Header back title="Profile approval" />;
+const header = (
+  <>
+    <Header back title="Profile approval" />
+    <OfflineBanner />
+  </>
+);
 
 function RevisionApproval({ startup, revision }: { startup: OwnStartup; revision: Revision }) {
   // A version that arrives while another is being read must not be approved unseen.

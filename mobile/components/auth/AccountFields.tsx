@@ -72,7 +72,7 @@ export function BirthDateField<Values extends FieldValues, Output>({
 export function CountryField<Values extends FieldValues, Output>({
   control,
   name,
-  hint = 'This can’t be changed later.',
+  hint = "This can't be changed later.",
 }: AccountFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
   return (

@@ -32,7 +32,7 @@ function AddressStep({ email, onSent }: { email: string; onSent: (email: string)
   return (
     <AuthLayout
       title="Sign in by email"
-      description="We’ll send a link and a code. Either one signs you in, and lets you choose a new password."
+      description="We'll send a link and a code. Either one signs you in, and lets you choose a new password."
     >
       <EmailField
         control={form.control}

@@ -16,6 +16,7 @@ import { isTemporary, messageOf } from '@/services/apiError';
 import { useSession } from '@/store/session';
 import { BirthDateField, CountryField, EmailField, PasswordField } from './AccountFields';
 import { AuthLayout } from './AuthLayout';
+import { PromptScreen } from './PromptScreen';
 
 function InvitationForm({ token, invitation }: { token: string; invitation: Invitation }) {
   const current = useSession((session) => session.user);
@@ -32,7 +33,7 @@ function InvitationForm({ token, invitation }: { token: string; invitation: Invi
       }
     >
       {current && !form.isSending && (
-        <Notice>{`You’re signed in as ${current.email}. Creating this account signs that one out.`}</Notice>
+        <Notice>{`You're signed in as ${current.email}. Creating this account signs that one out.`}</Notice>
       )}
       {needsAnotherAddress && (
         <Notice tone="warning" title="Use another email address">
@@ -67,9 +68,13 @@ export function InvitationScreen() {
   }
   if (error && !isTemporary(error)) {
     return (
-      <AuthLayout title="This invitation doesn’t work" description={messageOf(error)}>
+      <PromptScreen
+        icon="unlink-outline"
+        title="This invitation doesn't work"
+        message={messageOf(error)}
+      >
         <Button label="Open the app" onPress={() => router.replace('/')} />
-      </AuthLayout>
+      </PromptScreen>
     );
   }
   return (

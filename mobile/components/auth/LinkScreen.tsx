@@ -3,8 +3,8 @@ import { Button, Notice } from '@/components/ui';
 import { useRouteMutation } from '@/hooks/useRouteQuery';
 import { isTemporary, messageOf } from '@/services/apiError';
 import { startSession, useSession } from '@/store/session';
-import { AuthLayout } from './AuthLayout';
 import { NewPasswordStep } from './NewPasswordStep';
+import { PromptScreen } from './PromptScreen';
 
 export function LinkScreen() {
   const { token = '' } = useLocalSearchParams<{ token?: string }>();
@@ -26,30 +26,32 @@ function LinkSteps({ token }: { token: string }) {
   }
   if (!token || (error && !isTemporary(error))) {
     return (
-      <AuthLayout
-        title="This link doesn’t work"
-        description={
-          error ? messageOf(error) : 'Part of it is missing. Open it again from the email.'
-        }
+      <PromptScreen
+        back
+        icon="unlink-outline"
+        title="This link doesn't work"
+        message={error ? messageOf(error) : 'Part of it is missing. Open it again from the email.'}
       >
         {current ? (
           <Button label="Back to the app" onPress={() => router.replace('/')} />
         ) : (
           <Button label="Get a new link" onPress={() => router.replace('/email-link')} />
         )}
-      </AuthLayout>
+      </PromptScreen>
     );
   }
   return (
-    <AuthLayout
+    <PromptScreen
+      back
+      icon="mail-open-outline"
       title="Finish signing in"
-      description="Continue only if you asked for this link yourself."
+      message="Continue only if you asked for this link yourself."
     >
       {current && (
-        <Notice>{`You’re signed in as ${current.email}. A link for another account signs this one out.`}</Notice>
+        <Notice>{`You're signed in as ${current.email}. A link for another account signs this one out.`}</Notice>
       )}
       {error && <Notice tone="danger">{messageOf(error)}</Notice>}
       <Button label="Continue" loading={isPending} onPress={() => mutate({ body: { token } })} />
-    </AuthLayout>
+    </PromptScreen>
   );
 }

@@ -9,7 +9,7 @@ export function NewPasswordStep({ signIn, onDone }: { signIn: LinkSignIn; onDone
     <AuthLayout
       back={false}
       title="Choose a new password"
-      description={`You’re signing in as ${signIn.user.email}. A new password signs out your other devices.`}
+      description={`You're signing in as ${signIn.user.email}. A new password signs out your other devices.`}
     >
       {signIn.passwordReplaced && (
         <Notice tone="warning">

@@ -1,4 +1,4 @@
-import { LIMITS } from '@founder-video/contract';
+import { LIMITS, VIDEO_LIMITS } from '@founder-video/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AttachmentRow } from '@/components/media/AttachmentRow';
@@ -45,7 +45,7 @@ export function ComposeMedia({ attachments, locked }: ComposeMediaProps) {
         />
       </View>
       <Text variant="detail" tone="muted" className="pb-1">
-        {`Videos can be up to ${LIMITS.videoSeconds} seconds and ${LIMITS.mediaBytes / 2 ** 20} MB. Location data is removed.`}
+        {`Videos can be up to ${VIDEO_LIMITS}. Location data is removed.`}
       </Text>
       <PickOutcome attachments={attachments} />
       {items.map((item, index) => (

@@ -1,12 +1,17 @@
 import { LIMITS } from '@founder-video/contract';
+import { NoTeam } from '@/components/approval/NoTeam';
 import { Button, Header, IconButton, Notice, Screen, Text, TextField } from '@/components/ui';
 import { useCompose } from '@/hooks/useCompose';
+import { useOwnStartup } from '@/hooks/useOwnStartup';
 import { confirm, toast } from '@/store/overlay';
+import { useUser } from '@/store/session';
 import { goBack } from '@/utils/navigation';
 import { ComposeMedia } from './ComposeMedia';
 
 export function ComposeScreen() {
   const compose = useCompose();
+  const { startupId } = useUser();
+  const startup = useOwnStartup().data;
 
   async function publish() {
     if (!(await compose.publish())) return;
@@ -44,6 +49,13 @@ export function ComposeScreen() {
     />
   );
 
+  if (!startupId)
+    return (
+      <Screen scroll header={header}>
+        <NoTeam />
+      </Screen>
+    );
+
   const footer = (
     <>
       {compose.problem && <Notice tone="danger">{compose.problem}</Notice>}
@@ -63,6 +75,11 @@ export function ComposeScreen() {
 
   return (
     <Screen scroll header={header} footer={footer}>
+      {startup && startup.status !== 'live' && (
+        <Notice icon="time-outline">
+          Write now and publish once your profile is live. Your draft is kept until then.
+        </Notice>
+      )}
       <TextField
         label="What's new?"
         placeholder="A milestone, a lesson, a look behind the scenes"

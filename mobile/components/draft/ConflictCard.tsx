@@ -8,7 +8,7 @@ const asText = (value: TypedProfile[Part]) =>
 
 /** Both versions of a part that two people changed at once. */
 export function ConflictCard({ draft, part }: { draft: ProfileDraft; part: Part }) {
-  const title = `Someone else also changed: ${PART_LABELS[part]}`;
+  const title = `Someone else also changed “${PART_LABELS[part]}”`;
   const versions = [
     { keep: 'theirs', label: 'Theirs', value: draft.saved[part] },
     { keep: 'mine', label: 'Mine', value: draft.values[part] },
@@ -17,27 +17,22 @@ export function ConflictCard({ draft, part }: { draft: ProfileDraft; part: Part 
     <Card role="group" aria-label={title} className="gap-3 border-warning">
       <Text weight="bold">{title}</Text>
       {versions.map(({ keep, label, value }) => (
-        <View key={keep}>
+        <View key={keep} className="gap-1 rounded-control bg-raised p-3">
           <Text variant="detail" weight="semibold" tone="muted">
             {label}
           </Text>
-          <Text variant="small" tone="secondary" selectable>
+          <Text variant="small" selectable>
             {asText(value) || 'Empty'}
           </Text>
-        </View>
-      ))}
-      <View className="flex-row gap-2">
-        {versions.map(({ keep }) => (
           <Button
-            key={keep}
             label={`Keep ${keep}`}
             variant="secondary"
             size="sm"
-            className="flex-1"
+            className="mt-1 self-start"
             onPress={() => draft.resolve(part, keep)}
           />
-        ))}
-      </View>
+        </View>
+      ))}
     </Card>
   );
 }

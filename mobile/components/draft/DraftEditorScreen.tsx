@@ -70,7 +70,7 @@ function DraftEditor({ review }: { review: Review }) {
       <Header
         back
         title="Edit draft"
-        subtitle={draft.hasEdits ? 'Unsaved edits, kept on this phone' : review.name}
+        subtitle={draft.hasEdits ? 'Unsaved, kept on this phone' : review.name}
         actions={
           draft.hasEdits && (
             <IconButton
@@ -94,7 +94,7 @@ function DraftEditor({ review }: { review: Review }) {
   );
   const obstacle =
     draft.conflicts.length > 0
-      ? 'Choose which version to keep, at the top.'
+      ? 'Choose a version at the top.'
       : isChecked && faultyParts.length > 0
         ? `Check: ${faultyParts.map((part) => PART_LABELS[part as Part]).join(', ')}.`
         : draft.save.error && `${messageOf(draft.save.error)} Your edits are kept.`;

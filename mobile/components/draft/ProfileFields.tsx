@@ -66,7 +66,13 @@ export function BasicFields(props: FieldsProps) {
 
 export function SectionFields(props: FieldsProps) {
   return SECTIONS.map((part) => (
-    <TextField key={part} {...textProps(props, part)} limit={LIMITS.section} multiline />
+    <TextField
+      key={part}
+      {...textProps(props, part)}
+      limit={LIMITS.section}
+      multiline
+      numberOfLines={7}
+    />
   ));
 }
 

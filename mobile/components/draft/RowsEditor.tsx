@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button, Card, IconButton, Text } from '@/components/ui';
 import { confirm } from '@/store/overlay';
 
-export interface BoundField {
+interface BoundField {
   value: string;
   error: string | undefined;
   onChangeText: (text: string) => void;

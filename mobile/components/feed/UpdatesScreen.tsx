@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { NoTeam } from '@/components/approval/NoTeam';
 import { StandingBanner } from '@/components/approval/StandingBanner';
 import { OfflineBanner } from '@/components/data/OfflineBanner';
 import { DiscoverButton } from '@/components/discover/DiscoverButton';
@@ -30,15 +31,7 @@ export function UpdatesScreen() {
     <Screen tab header={<Header title="Updates" actions={<DiscoverButton />} />}>
       <OfflineBanner />
       {startupId && <StandingBanner />}
-      {startupId ? (
-        <TeamUpdates startupId={startupId} />
-      ) : (
-        <EmptyState
-          icon="people-outline"
-          title="You are no longer on a team"
-          message="Your updates stay with the startup. You can still browse Discover."
-        />
-      )}
+      {startupId ? <TeamUpdates startupId={startupId} /> : <NoTeam />}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { LIMITS, type Followers } from '@founder-video/contract';
 import { router, useScrollToTop } from 'expo-router';
 import { useRef } from 'react';
 import { View, type ScrollView } from 'react-native';
+import { NoTeam } from '@/components/approval/NoTeam';
 import { OfflineBanner } from '@/components/data/OfflineBanner';
 import { QueryState } from '@/components/data/QueryState';
 import {
@@ -12,10 +13,13 @@ import {
   IconButton,
   Notice,
   Screen,
+  Skeleton,
+  SkeletonGroup,
   Text,
   type IconName,
 } from '@/components/ui';
 import { useFollowers } from '@/hooks/useFollowers';
+import { useUser } from '@/store/session';
 import { CountryBars } from './CountryBars';
 
 interface FigureProps {
@@ -27,7 +31,12 @@ interface FigureProps {
 
 function Figure({ icon, label, detail, value }: FigureProps) {
   return (
-    <Card accessible role="group" aria-label={`${label}: ${value}`} className="flex-1 gap-1">
+    <Card
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      className="min-w-[45%] max-w-full grow gap-1"
+    >
       <Icon name={icon} tone="accent" />
       <Text variant="display" role="none" numberOfLines={1} adjustsFontSizeToFit className="mt-1">
         {value.toLocaleString('en')}
@@ -47,7 +56,7 @@ function Figure({ icon, label, detail, value }: FigureProps) {
 function Audience({ total, countries, activeFundInterests }: Followers) {
   return (
     <>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Figure icon="people-outline" label="Followers" detail="In total" value={total} />
         <Figure
           icon="hand-left-outline"
@@ -70,13 +79,26 @@ function Audience({ total, countries, activeFundInterests }: Followers) {
         </Card>
       )}
       <Notice icon="eye-off-outline">
-        {`You see totals, never people, and a signal binds nobody. Countries with fewer than ${LIMITS.smallestCountryGroup} followers are grouped under "Other".`}
+        {`You see totals, never people, and a signal binds nobody. Countries with fewer than ${LIMITS.smallestCountryGroup} followers are grouped under “Other”.`}
       </Notice>
     </>
   );
 }
 
+function AudienceSkeleton() {
+  return (
+    <SkeletonGroup className="gap-4">
+      <View className="flex-row gap-3">
+        <Skeleton className="h-36 flex-1 rounded-card" />
+        <Skeleton className="h-36 flex-1 rounded-card" />
+      </View>
+      <Skeleton className="h-72 rounded-card" />
+    </SkeletonGroup>
+  );
+}
+
 export function FollowersScreen() {
+  const { startupId } = useUser();
   const query = useFollowers();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
@@ -100,7 +122,13 @@ export function FollowersScreen() {
         </>
       }
     >
-      <QueryState query={query}>{(followers) => <Audience {...followers} />}</QueryState>
+      {startupId ? (
+        <QueryState query={query} skeleton={<AudienceSkeleton />}>
+          {(followers) => <Audience {...followers} />}
+        </QueryState>
+      ) : (
+        <NoTeam />
+      )}
     </Screen>
   );
 }

@@ -25,7 +25,7 @@ export function ChoosePasscode({ title, onSaved }: { title: string; onSaved: () 
           ? 'Once more, to rule out a slip.'
           : `${PASSCODE_LENGTH} digits that never leave this device.`
       }
-      error={didDiffer ? 'Those didn’t match. Choose a passcode again.' : undefined}
+      error={didDiffer ? "Those didn't match. Choose a passcode again." : undefined}
       onComplete={take}
     />
   );

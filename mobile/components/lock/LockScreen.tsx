@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { Button, EmptyState, IconButton, Screen } from '@/components/ui';
+import { PromptScreen } from '@/components/auth/PromptScreen';
+import { Button, IconButton, Screen } from '@/components/ui';
 import { useBiometrics } from '@/hooks/useBiometrics';
 import { biometrics } from '@/services/biometrics';
 import { remainingWaitMs, unlock } from '@/services/lock';
@@ -24,15 +25,14 @@ export function LockScreen() {
   // Sheets never show above the lock, so this question is a page of its own.
   if (hasForgotten) {
     return (
-      <Screen scroll>
-        <EmptyState
-          icon="key-outline"
-          title="Forgot your passcode?"
-          message="Sign out, then sign in again to choose a new one. Anything unsent will wait for you."
-        />
+      <PromptScreen
+        icon="key-outline"
+        title="Forgot your passcode?"
+        message="Sign out, then sign in again to choose a new one. Anything unsent will wait for you."
+      >
         <Button label="Sign out" onPress={() => void signOut({ keepUnsent: true })} />
         <Button label="Cancel" variant="secondary" onPress={() => setHasForgotten(false)} />
-      </Screen>
+      </PromptScreen>
     );
   }
   return (

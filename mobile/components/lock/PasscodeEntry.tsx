@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
-import { IconDisc, Text } from '@/components/ui';
+import { IconDisc, Pinned, Text } from '@/components/ui';
 import { cn } from '@/design/cn';
 import { PASSCODE_LENGTH } from '@/services/lock';
 import { Keypad } from './Keypad';
@@ -28,7 +28,7 @@ export function PasscodeEntry({
   const [count, setCount] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
   const isTall = useWindowDimensions().height >= 700;
-  const problem = hasFailed ? 'This device’s secure storage refused. Please try again.' : error;
+  const problem = hasFailed ? "This device's secure storage refused. Please try again." : error;
 
   // A countdown is left to be read on demand rather than spoken every second.
   const spoken = disabled ? 'Too many wrong tries.' : (problem ?? title);
@@ -51,36 +51,39 @@ export function PasscodeEntry({
 
   return (
     <View className={cn('grow items-center justify-center', isTall ? 'gap-9' : 'gap-4')}>
-      <View className="items-center gap-2">
-        {isTall && <IconDisc icon={disabled ? 'hourglass-outline' : 'lock-closed-outline'} />}
-        <Text variant="title" className={cn('text-center', isTall && 'mt-2')}>
-          {title}
-        </Text>
-        <Text
-          variant="small"
-          tone={problem ? 'danger' : 'muted'}
-          role={problem && !disabled ? 'alert' : undefined}
-          className="min-h-10 max-w-72 text-center"
-        >
-          {problem ?? hint}
-        </Text>
-        <View
-          accessible
-          role="img"
-          aria-label={`${count} of ${PASSCODE_LENGTH} digits entered`}
-          className="mt-2 flex-row gap-4"
-        >
-          {Array.from({ length: PASSCODE_LENGTH }, (_, index) => (
-            <View
-              key={index}
-              className={cn(
-                'size-3.5 rounded-full border-[1.5px]',
-                index < count ? 'border-accent bg-accent' : 'border-muted bg-transparent',
-              )}
-            />
-          ))}
+      {/* The whole keypad has to stay in view. */}
+      <Pinned>
+        <View className="items-center gap-2">
+          {isTall && <IconDisc icon={disabled ? 'hourglass-outline' : 'lock-closed-outline'} />}
+          <Text variant="title" className={cn('text-center', isTall && 'mt-2')}>
+            {title}
+          </Text>
+          <Text
+            variant="small"
+            tone={problem ? 'danger' : 'muted'}
+            role={problem && !disabled ? 'alert' : undefined}
+            className="min-h-10 max-w-72 text-center"
+          >
+            {problem ?? hint}
+          </Text>
+          <View
+            accessible
+            role="img"
+            aria-label={`${count} of ${PASSCODE_LENGTH} digits entered`}
+            className="mt-2 flex-row gap-4"
+          >
+            {Array.from({ length: PASSCODE_LENGTH }, (_, index) => (
+              <View
+                key={index}
+                className={cn(
+                  'size-3.5 rounded-full border-[1.5px]',
+                  index < count ? 'border-accent bg-accent' : 'border-muted bg-transparent',
+                )}
+              />
+            ))}
+          </View>
         </View>
-      </View>
+      </Pinned>
       <Keypad
         disabled={disabled}
         corner={corner}

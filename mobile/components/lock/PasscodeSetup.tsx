@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { Button, EmptyState, Screen } from '@/components/ui';
+import { PromptScreen } from '@/components/auth/PromptScreen';
+import { Button, Screen } from '@/components/ui';
 import { useBiometrics } from '@/hooks/useBiometrics';
 import { biometrics, type BiometricsName } from '@/services/biometrics';
 import { unlock } from '@/services/lock';
@@ -38,14 +39,13 @@ function BiometricsOffer({ name }: { name: BiometricsName }) {
   }
 
   return (
-    <Screen scroll>
-      <EmptyState
-        icon={biometricsIcon(name)}
-        title={`Unlock with ${name}?`}
-        message="Your passcode will still work. You can change this in Settings."
-      />
+    <PromptScreen
+      icon={biometricsIcon(name)}
+      title={`Unlock with ${name}?`}
+      message="Your passcode will still work. You can change this in Settings."
+    >
       <Button label={`Use ${name}`} onPress={() => void accept()} />
       <Button label="Not now" variant="ghost" onPress={unlock} />
-    </Screen>
+    </PromptScreen>
   );
 }

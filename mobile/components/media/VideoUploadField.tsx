@@ -1,4 +1,4 @@
-import { LIMITS, type MediaItem } from '@founder-video/contract';
+import { VIDEO_LIMITS, type MediaItem } from '@founder-video/contract';
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { Button, Text } from '@/components/ui';
@@ -45,7 +45,7 @@ export function VideoUploadField({ draftKey, label, onReady }: VideoUploadFieldP
         />
       )}
       <Text variant="detail" tone="muted">
-        {`Up to ${LIMITS.videoSeconds} seconds and ${LIMITS.mediaBytes / 2 ** 20} MB.`}
+        {`Up to ${VIDEO_LIMITS}.`}
       </Text>
       <PickOutcome attachments={attachments} />
     </View>

@@ -15,6 +15,11 @@ const TARGET_LABELS: Record<OpenReport['targetType'], string> = {
   message: 'Message',
 };
 
+const SANCTIONS = [
+  { sanction: 'remove', label: 'Remove content', needs: 'canRemove' },
+  { sanction: 'suspend', label: 'Suspend user', needs: 'canSuspend' },
+] as const;
+
 interface ReportCardProps {
   report: OpenReport;
   onDismiss: () => void;
@@ -24,6 +29,7 @@ interface ReportCardProps {
 export function ReportCard({ report, onDismiss, onSanction }: ReportCardProps) {
   const { author, startupName, text, media } = report.content;
   const target = TARGET_LABELS[report.targetType];
+  const sanctions = SANCTIONS.filter(({ needs }) => report[needs]);
   const source = [...new Set([author, startupName])].filter(Boolean).join(' · ');
   return (
     <Card role="group" aria-label={`${target}: ${source}`} className="mx-4 mb-3 gap-3">
@@ -44,35 +50,27 @@ export function ReportCard({ report, onDismiss, onSanction }: ReportCardProps) {
       {report.note ? (
         <Text variant="small" tone="secondary">
           <Text variant="small" weight="semibold" tone="muted">
-            {'Reporter’s note: '}
+            {"Reporter's note: "}
           </Text>
           {report.note}
         </Text>
       ) : null}
       <View className="flex-row flex-wrap gap-2">
-        {report.canRemove && (
+        {sanctions.map(({ sanction, label }) => (
           <Button
-            label="Remove content"
+            key={sanction}
+            label={label}
             variant="dangerGhost"
             size="sm"
-            className="grow border-line"
-            onPress={() => onSanction('remove')}
+            className="grow border-line px-2"
+            onPress={() => onSanction(sanction)}
           />
-        )}
-        {report.canSuspend && (
-          <Button
-            label="Suspend user"
-            variant="dangerGhost"
-            size="sm"
-            className="grow border-line"
-            onPress={() => onSanction('suspend')}
-          />
-        )}
+        ))}
         <Button
           label="Dismiss"
           variant="secondary"
           size="sm"
-          className="grow"
+          className="w-full"
           onPress={onDismiss}
         />
       </View>

@@ -27,23 +27,23 @@ export function SuspensionsScreen() {
       <PagedList<Suspension>
         query={suspensions}
         renderItem={({ item }) => (
-          <View className="mx-4 flex-row items-center gap-3 border-b border-line py-3">
-            <View className="flex-1 gap-0.5">
-              <Text weight="bold">{item.person}</Text>
-              <Text variant="small" tone="secondary">
-                {item.reason}
+          <View className="mx-4 gap-0.5 border-b border-line py-3">
+            <Text weight="bold">{item.person}</Text>
+            <Text variant="small" tone="secondary">
+              {item.reason}
+            </Text>
+            <View className="flex-row flex-wrap items-center justify-between gap-2 pt-1">
+              <Text variant="detail" tone="muted" className="shrink">
+                {`Since ${longDate(item.createdAt)}`}
               </Text>
-              <Text variant="detail" tone="muted">
-                {longDate(item.createdAt)}
-              </Text>
+              <Button
+                label="Undo"
+                accessibilityHint={item.person}
+                variant="secondary"
+                size="sm"
+                onPress={() => void confirmAndLift(item)}
+              />
             </View>
-            <Button
-              label="Undo"
-              accessibilityHint={item.person}
-              variant="secondary"
-              size="sm"
-              onPress={() => void confirmAndLift(item)}
-            />
           </View>
         )}
         empty={

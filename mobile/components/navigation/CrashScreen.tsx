@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { ErrorState, Screen } from '@/components/ui';
 
-/** Takes the place of a screen that threw, or whose code could not be loaded. */
+/** Takes the place of a screen that threw. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   return (
     <Screen scroll padded={false}>

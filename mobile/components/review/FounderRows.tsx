@@ -1,50 +1,19 @@
 import { emailSchema, type Review } from '@founder-video/contract';
 import { useState } from 'react';
-import { SettingsGroup } from '@/components/settings/SettingsGroup';
-import { ActionSheet, IconButton, Row } from '@/components/ui';
+import { Row, RowGroup } from '@/components/ui';
 import { useDecision } from '@/hooks/useDecision';
 import { confirm } from '@/store/overlay';
 import { shortDate, toDate } from '@/utils/dates';
+import { MenuRow } from './MenuRow';
 import { PromptSheet } from './PromptSheet';
 
-interface InvitationRowProps {
-  invitation: Review['invitations'][number];
-  onResend: () => void;
-}
-
-function InvitationRow({ invitation: { id, email, expiresAt }, onResend }: InvitationRowProps) {
-  const [isOpen, setIsOpen] = useState(false);
-  const cancel = useDecision('cancelInvitation', 'Invitation cancelled');
-  const hasExpired = toDate(expiresAt) < new Date();
-  return (
-    <>
-      <Row
-        icon="mail-outline"
-        label={hasExpired ? 'Invitation expired' : `Invited until ${shortDate(expiresAt)}`}
-        detail={email}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={email}
-        actions={[
-          { label: 'Send again', icon: 'paper-plane-outline', onPress: onResend },
-          {
-            label: 'Cancel invitation',
-            icon: 'close-circle-outline',
-            danger: true,
-            onPress: () => cancel.take({ params: { id } }),
-          },
-        ]}
-      />
-    </>
-  );
-}
+const validityOf = (expiresAt: string) =>
+  toDate(expiresAt) < new Date() ? 'Invitation expired' : `Invited until ${shortDate(expiresAt)}`;
 
 export function FounderRows({ review: { id, name, status, ...team } }: { review: Review }) {
   const [isInviting, setIsInviting] = useState(false);
   const invite = useDecision('inviteFounder', 'Invitation sent');
+  const cancel = useDecision('cancelInvitation', 'Invitation cancelled');
   const remove = useDecision('removeFounder', 'Removed from the team');
   const canInvite = status !== 'applied' && status !== 'suspended';
   if (!canInvite && team.founders.length + team.invitations.length === 0) return null;
@@ -60,28 +29,43 @@ export function FounderRows({ review: { id, name, status, ...team } }: { review:
   }
 
   return (
-    <SettingsGroup title="Founders">
+    <RowGroup title="Founders">
       {team.founders.map((founder) => (
-        <Row
+        <MenuRow
           key={founder.id}
           icon="person-outline"
           label={founder.displayName}
-          trailing={
-            <IconButton
-              icon="person-remove-outline"
-              label={`Remove ${founder.displayName}`}
-              variant="plain"
-              tone="muted"
-              onPress={() => void confirmAndRemove(founder)}
-            />
-          }
+          title={founder.displayName}
+          actions={[
+            {
+              label: 'Remove from the team',
+              icon: 'person-remove-outline',
+              danger: true,
+              onPress: () => confirmAndRemove(founder),
+            },
+          ]}
         />
       ))}
-      {team.invitations.map((invitation) => (
-        <InvitationRow
-          key={invitation.email}
-          invitation={invitation}
-          onResend={() => invite.take({ params: { id }, body: { email: invitation.email } })}
+      {team.invitations.map(({ id: invitationId, email, expiresAt }) => (
+        <MenuRow
+          key={email}
+          icon="mail-outline"
+          label={validityOf(expiresAt)}
+          detail={email}
+          title={email}
+          actions={[
+            {
+              label: 'Send again',
+              icon: 'paper-plane-outline',
+              onPress: () => invite.take({ params: { id }, body: { email } }),
+            },
+            {
+              label: 'Cancel invitation',
+              icon: 'close-circle-outline',
+              danger: true,
+              onPress: () => cancel.take({ params: { id: invitationId } }),
+            },
+          ]}
         />
       ))}
       {canInvite && (
@@ -101,6 +85,6 @@ export function FounderRows({ review: { id, name, status, ...team } }: { review:
         button={{ label: 'Send invitation' }}
         send={(email) => invite.send({ params: { id }, body: { email } })}
       />
-    </SettingsGroup>
+    </RowGroup>
   );
 }

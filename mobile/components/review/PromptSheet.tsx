@@ -1,4 +1,5 @@
 import { LIMITS, reasonBody } from '@founder-video/contract';
+import { useEffect } from 'react';
 import { z } from 'zod';
 import {
   FormField,
@@ -12,6 +13,8 @@ import { useServerForm } from '@/hooks/useServerForm';
 
 interface PromptSheetProps<Answer> extends Omit<SheetProps, 'footer'> {
   schema: z.ZodType<Answer, string>;
+  /** The answer that stands, when the question is whether to change it. */
+  current?: string;
   field: TextFieldProps;
   button: ButtonProps;
   send: (answer: Answer) => Promise<unknown>;
@@ -20,6 +23,7 @@ interface PromptSheetProps<Answer> extends Omit<SheetProps, 'footer'> {
 /** Asks for one value and sends it. What was typed stays until it has been sent. */
 export function PromptSheet<Answer>({
   schema,
+  current = '',
   field,
   button,
   send,
@@ -27,13 +31,16 @@ export function PromptSheet<Answer>({
 }: PromptSheetProps<Answer>) {
   const form = useServerForm<{ answer: string }, { answer: Answer }>({
     schema: z.object({ answer: schema }) as z.ZodType<{ answer: Answer }, { answer: string }>,
-    defaultValues: { answer: '' },
+    defaultValues: { answer: current },
     send: ({ answer }) => send(answer).then(finish),
   });
 
+  const { reset } = form;
+  useEffect(() => reset({ answer: current }), [reset, current]);
+
   function finish(): void {
     sheet.onClose();
-    form.reset();
+    reset();
   }
 
   return (

@@ -19,7 +19,10 @@ export function ReviewLoader({ title, children }: ReviewLoaderProps) {
   if (query.data) return children(query.data);
   return (
     <Screen header={<Header back title={title} />}>
-      <QueryState query={query}>{() => null}</QueryState>
+      <QueryState
+        query={query}
+        gone={{ title: 'No such startup', message: 'The link may be wrong or incomplete.' }}
+      />
     </Screen>
   );
 }

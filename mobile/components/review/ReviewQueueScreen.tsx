@@ -25,18 +25,18 @@ function QueueRow({ startup }: { startup: ReviewItem }) {
     >
       <Avatar name={startup.name} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text weight="bold" numberOfLines={1} className="flex-1">
-            {startup.name}
-          </Text>
-          <Text variant="detail" tone="muted">
-            {shortDate(startup.createdAt)}
-          </Text>
-        </View>
+        <Text weight="bold" numberOfLines={2}>
+          {startup.name}
+        </Text>
         <Text variant="small" tone="muted" numberOfLines={2}>
           {startup.tagline}
         </Text>
-        <StatusBadges startup={startup} />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <StatusBadges startup={startup} />
+          <Text variant="detail" tone="muted" className="pt-1">
+            {shortDate(startup.createdAt)}
+          </Text>
+        </View>
       </View>
     </Tap>
   );

@@ -1,15 +1,13 @@
-import { statusAfter, type Review } from '@founder-video/contract';
+import type { Review } from '@founder-video/contract';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { OfflineBanner } from '@/components/data/OfflineBanner';
-import { SettingsGroup } from '@/components/settings/SettingsGroup';
-import { Button, Header, Notice, Row, Screen, Text } from '@/components/ui';
-import { useDecision } from '@/hooks/useDecision';
+import { Header, Notice, Row, RowGroup, Screen, Text } from '@/components/ui';
 import { useProfileDraft } from '@/hooks/useProfileDraft';
-import { confirm } from '@/store/overlay';
 import { shortDate } from '@/utils/dates';
 import { startupFacts } from '@/utils/startupFacts';
 import { FounderRows } from './FounderRows';
+import { NextStep } from './NextStep';
 import { ReviewLoader } from './ReviewLoader';
 import { StatusBadges } from './StatusBadges';
 import { VisibilityRows } from './VisibilityRows';
@@ -42,55 +40,6 @@ function Standing({ review: { status, suspensionReason, revision } }: { review: 
   return null;
 }
 
-/** The one step that moves this startup on. */
-function NextStep({ review, hasEdits }: { review: Review; hasEdits: boolean }) {
-  const params = { id: review.id };
-  const pickUp = useDecision('pickUpStartup', 'Picked up');
-  const restore = useDecision('restoreStartup', 'Restored');
-  const send = useDecision('sendForApproval', 'Sent to the founders');
-
-  async function confirmAndSend() {
-    const isSure = await confirm({
-      title: 'Send this draft for approval?',
-      message: 'The founders get it exactly as it is now. It goes live when one of them approves.',
-      confirmLabel: 'Send',
-    });
-    if (isSure) send.take({ params, body: { version: review.draft.version } });
-  }
-
-  if (statusAfter('pickUp', review.status)) {
-    return (
-      <Button label="Pick up" loading={pickUp.isPending} onPress={() => pickUp.take({ params })} />
-    );
-  }
-  if (!statusAfter('sendForApproval', review.status)) {
-    return (
-      <Button
-        label="Restore"
-        loading={restore.isPending}
-        onPress={() => restore.take({ params })}
-      />
-    );
-  }
-  if (hasEdits) {
-    return (
-      <Button
-        label="Finish your edits"
-        onPress={() => router.push(`/staff/startups/${review.id}/edit`)}
-      />
-    );
-  }
-  const isSettled = review.status !== 'in_review' && review.revision?.state !== 'changes_requested';
-  return (
-    <Button
-      label="Send for approval"
-      variant={isSettled ? 'secondary' : 'primary'}
-      loading={send.isPending}
-      onPress={() => void confirmAndSend()}
-    />
-  );
-}
-
 function StartupReview({ review }: { review: Review }) {
   const { id, contact, founders, revision } = review;
   const { hasEdits } = useProfileDraft(review);
@@ -117,7 +66,7 @@ function StartupReview({ review }: { review: Review }) {
         <StatusBadges startup={{ ...review, ...flags }} />
       </View>
       <Standing review={review} />
-      <SettingsGroup title="Profile">
+      <RowGroup title="Profile">
         <Row
           icon="eye-outline"
           label="Preview"
@@ -130,11 +79,11 @@ function StartupReview({ review }: { review: Review }) {
           detail={hasEdits ? 'You have unsaved edits' : undefined}
           onPress={() => router.push(`/staff/startups/${id}/edit`)}
         />
-      </SettingsGroup>
+      </RowGroup>
       {contact && (
-        <SettingsGroup title={`Applied on ${shortDate(review.createdAt)}`}>
+        <RowGroup title={`Applied on ${shortDate(review.createdAt)}`}>
           <Row icon="person-outline" label={contact.name} detail={contact.email} />
-        </SettingsGroup>
+        </RowGroup>
       )}
       <FounderRows review={review} />
       <VisibilityRows review={review} />

@@ -36,7 +36,7 @@ function badgesOf(startup: Standing): { label: string; tone: BadgeTone }[] {
 
 export function StatusBadges({ startup }: { startup: Standing }) {
   return (
-    <View className="flex-row flex-wrap gap-1.5 pt-1">
+    <View className="max-w-full flex-row flex-wrap gap-1.5 pt-1">
       {badgesOf(startup).map((badge) => (
         <Badge key={badge.label} {...badge} />
       ))}

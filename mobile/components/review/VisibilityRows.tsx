@@ -1,8 +1,7 @@
 import { routes, statusAfter, WORDING, type Review } from '@founder-video/contract';
 import { useState } from 'react';
 import { z } from 'zod';
-import { SettingsGroup } from '@/components/settings/SettingsGroup';
-import { Row, SwitchRow } from '@/components/ui';
+import { Row, RowGroup, SwitchRow } from '@/components/ui';
 import { useDecision } from '@/hooks/useDecision';
 import { confirm } from '@/store/overlay';
 import { PromptSheet, ReasonSheet } from './PromptSheet';
@@ -35,7 +34,7 @@ export function VisibilityRows({ review }: { review: Review }) {
   return (
     <>
       {statusAfter('suspend', status) && (
-        <SettingsGroup title="Visibility">
+        <RowGroup title="Visibility">
           {status === 'live' && (
             <SwitchRow
               icon="sparkles-outline"
@@ -55,7 +54,7 @@ export function VisibilityRows({ review }: { review: Review }) {
             />
           )}
           <Row icon="ban-outline" label="Suspend" danger onPress={() => setSheet('suspend')} />
-        </SettingsGroup>
+        </RowGroup>
       )}
       <PromptSheet
         visible={sheet === 'rank'}
@@ -63,6 +62,7 @@ export function VisibilityRows({ review }: { review: Review }) {
         title="Rank among the featured"
         description="1 comes first. Startups with no rank follow the ranked ones."
         schema={typedRankSchema}
+        current={String(featuredRank ?? '')}
         field={{ label: 'Rank', inputMode: 'numeric', placeholder: 'No rank' }}
         button={{ label: 'Save rank' }}
         send={(rank) => feature.send({ params, body: { featured: true, rank } })}

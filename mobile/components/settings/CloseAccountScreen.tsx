@@ -32,7 +32,7 @@ export function CloseAccountScreen({ onBack }: { onBack?: () => void }) {
   return (
     <Screen scroll header={<Header back title="Close account" onBack={onBack} />}>
       <Text variant="title" aria-level={2} className="pt-2">
-        This can’t be undone
+        This can't be undone
       </Text>
       <Card className="gap-3">
         <Consequence icon="log-out-outline">You are signed out on every device.</Consequence>
@@ -55,6 +55,7 @@ export function CloseAccountScreen({ onBack }: { onBack?: () => void }) {
         control={form.control}
         name="confirm"
         label={`Type ${WORDING.closeConfirmation} to confirm`}
+        hint="In capital letters."
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

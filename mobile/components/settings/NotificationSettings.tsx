@@ -1,9 +1,15 @@
 import { WORDING, type NotificationKind, type Role } from '@founder-video/contract';
-import { QueryState } from '@/components/data/QueryState';
-import { Notice, SwitchRow, type IconName } from '@/components/ui';
+import {
+  Notice,
+  RowGroup,
+  Skeleton,
+  SkeletonGroup,
+  SwitchRow,
+  type IconName,
+} from '@/components/ui';
 import { useNotificationPermission, useNotificationPrefs } from '@/hooks/useNotifications';
+import { messageOf } from '@/services/apiError';
 import { useUser } from '@/store/session';
-import { SettingsGroup } from './SettingsGroup';
 
 const ROWS: { kind: NotificationKind; label: string; icon: IconName }[] = [
   { kind: 'newUpdate', label: 'New update from followed', icon: 'newspaper-outline' },
@@ -25,8 +31,12 @@ export function NotificationSettings() {
   const rows = ROWS.filter(({ kind }) => !NEVER_SENT_TO[role].includes(kind));
   const { query, pending, set } = useNotificationPrefs();
   const { isAllowed, turnOn } = useNotificationPermission();
+  const prefs = query.data;
+  const whyMissing = query.isPaused
+    ? 'These load as soon as you are connected again.'
+    : query.error && !query.isFetching && messageOf(query.error);
   return (
-    <SettingsGroup title="Notifications">
+    <RowGroup title="Notifications">
       {!isAllowed && (
         <Notice
           tone="warning"
@@ -37,18 +47,31 @@ export function NotificationSettings() {
           {WORDING.notificationsOff}
         </Notice>
       )}
-      <QueryState query={query}>
-        {(prefs) =>
-          rows.map(({ kind, ...row }) => (
-            <SwitchRow
-              key={kind}
-              {...row}
-              value={pending[kind] ?? prefs[kind]}
-              onValueChange={(isOn) => set(kind, isOn)}
-            />
-          ))
-        }
-      </QueryState>
-    </SettingsGroup>
+      {!prefs && whyMissing && (
+        <Notice
+          icon="cloud-offline-outline"
+          action={{ label: 'Retry', onPress: query.refetch }}
+          className="my-1"
+        >
+          {whyMissing}
+        </Notice>
+      )}
+      {!prefs && !whyMissing && (
+        <SkeletonGroup>
+          {rows.map(({ kind }) => (
+            <Skeleton key={kind} className="my-2 h-10 rounded-xl" />
+          ))}
+        </SkeletonGroup>
+      )}
+      {prefs &&
+        rows.map(({ kind, ...row }) => (
+          <SwitchRow
+            key={kind}
+            {...row}
+            value={pending[kind] ?? prefs[kind]}
+            onValueChange={(isOn) => set(kind, isOn)}
+          />
+        ))}
+    </RowGroup>
   );
 }

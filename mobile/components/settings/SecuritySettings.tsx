@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import { biometricsIcon } from '@/components/lock/biometricsIcon';
-import { Row, SwitchRow } from '@/components/ui';
+import { Row, RowGroup, SwitchRow } from '@/components/ui';
 import { useBiometrics } from '@/hooks/useBiometrics';
 import { useUser } from '@/store/session';
-import { SettingsGroup } from './SettingsGroup';
 
 export function SecuritySettings() {
   const { role } = useUser();
   const { name, enabled, setEnabled } = useBiometrics();
   return (
-    <SettingsGroup title="Privacy and security">
+    <RowGroup title="Privacy and security">
       <Row
         icon="shield-checkmark-outline"
         label="Privacy"
@@ -36,6 +35,6 @@ export function SecuritySettings() {
         value={enabled}
         onValueChange={(isOn) => void setEnabled(isOn)}
       />
-    </SettingsGroup>
+    </RowGroup>
   );
 }

@@ -1,14 +1,13 @@
 import { router, useScrollToTop } from 'expo-router';
 import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
-import { Header, Row, Screen, SegmentedControl } from '@/components/ui';
+import { Header, Row, RowGroup, Screen, SegmentedControl } from '@/components/ui';
 import { setAppearance, useAppearance } from '@/design/appearance';
 import { useUser } from '@/store/session';
 import { AccountActions } from './AccountActions';
 import { AccountCard } from './AccountCard';
 import { NotificationSettings } from './NotificationSettings';
 import { SecuritySettings } from './SecuritySettings';
-import { SettingsGroup } from './SettingsGroup';
 
 const APPEARANCES = [
   { value: 'dark', label: 'Dark' },
@@ -26,7 +25,7 @@ export function SettingsScreen() {
     <Screen tab scroll scrollRef={scrollRef} header={<Header title="Settings" />}>
       <AccountCard />
       {startupId && (
-        <SettingsGroup title="Your startup">
+        <RowGroup title="Your startup">
           <Row
             icon="document-text-outline"
             label="Profile approval"
@@ -37,11 +36,11 @@ export function SettingsScreen() {
             label="Team chat"
             onPress={() => router.push('/team-chat')}
           />
-        </SettingsGroup>
+        </RowGroup>
       )}
       <NotificationSettings />
       <SecuritySettings />
-      <SettingsGroup title="Appearance">
+      <RowGroup title="Appearance">
         <SegmentedControl
           label="Appearance"
           options={APPEARANCES}
@@ -49,10 +48,10 @@ export function SettingsScreen() {
           onChange={setAppearance}
           className="mt-2"
         />
-      </SettingsGroup>
-      <SettingsGroup title="Account">
+      </RowGroup>
+      <RowGroup title="Account">
         <AccountActions onCloseAccount={() => router.push('/account/close')} />
-      </SettingsGroup>
+      </RowGroup>
     </Screen>
   );
 }

@@ -29,7 +29,7 @@ export function SuspendedScreen() {
         <Text variant="title">Your account is suspended</Text>
         <Card className="gap-1">
           <Text variant="small" weight="semibold" tone="muted">
-            The platform team’s reason
+            The platform team's reason
           </Text>
           <Text>{suspensionReason ?? 'None was given.'}</Text>
         </Card>

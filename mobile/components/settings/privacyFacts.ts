@@ -15,7 +15,7 @@ export const privacyFacts: FactGroup[] = [
       'Your messages, from “Investor” and your country. They see your name only in a conversation where you reveal it, and only while you leave it on.',
       'Your comments, as “Investor 1” or “Investor 2”, numbered afresh on every update and with no country. Other investors see the same.',
       `How many people follow them, by country. Countries with fewer than ${LIMITS.smallestCountryGroup} followers are counted together as “Other”.`,
-      'How many people currently say “I’d fund this”, and how many like each update.',
+      "How many people currently say “I'd fund this”, and how many like each update.",
     ],
   },
   {
@@ -55,7 +55,7 @@ export const privacyFacts: FactGroup[] = [
     title: 'Nothing here is advice',
     facts: [
       'This is a place to discover startups. It offers no investments, gives no advice, takes no payments and holds no money.',
-      '“I’d fund this” is not binding, and you can change or withdraw it at any time.',
+      "“I'd fund this” is not binding, and you can change or withdraw it at any time.",
       'Featured startups are picked by our team and are not recommendations.',
     ],
   },

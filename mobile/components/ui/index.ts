@@ -23,6 +23,7 @@ export { Pinned } from './Pinned';
 export { ProgressBar } from './ProgressBar';
 export { RadioRow } from './RadioRow';
 export { Row, SwitchRow } from './Row';
+export { RowGroup } from './RowGroup';
 export { Screen } from './Screen';
 export { SearchBar } from './SearchBar';
 export { SegmentedControl } from './SegmentedControl';

@@ -1,5 +1,6 @@
-import { lazy } from 'react';
+import { lazyScreen } from '@/components/navigation/lazyScreen';
 
-export default lazy(() =>
-  import('@/components/followers/FollowersScreen').then((m) => ({ default: m.FollowersScreen })),
+export default lazyScreen(
+  'FollowersScreen',
+  () => import('@/components/followers/FollowersScreen'),
 );

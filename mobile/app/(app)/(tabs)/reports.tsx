@@ -1,5 +1,3 @@
-import { lazy } from 'react';
+import { lazyScreen } from '@/components/navigation/lazyScreen';
 
-export default lazy(() =>
-  import('@/components/moderation/ReportsScreen').then((m) => ({ default: m.ReportsScreen })),
-);
+export default lazyScreen('ReportsScreen', () => import('@/components/moderation/ReportsScreen'));

@@ -1,5 +1,6 @@
-import { lazy } from 'react';
+import { lazyScreen } from '@/components/navigation/lazyScreen';
 
-export default lazy(() =>
-  import('@/components/review/ReviewQueueScreen').then((m) => ({ default: m.ReviewQueueScreen })),
+export default lazyScreen(
+  'ReviewQueueScreen',
+  () => import('@/components/review/ReviewQueueScreen'),
 );

@@ -1,5 +1,3 @@
-import { lazy } from 'react';
+import { lazyScreen } from '@/components/navigation/lazyScreen';
 
-export default lazy(() =>
-  import('@/components/feed/UpdatesScreen').then((m) => ({ default: m.UpdatesScreen })),
-);
+export default lazyScreen('UpdatesScreen', () => import('@/components/feed/UpdatesScreen'));

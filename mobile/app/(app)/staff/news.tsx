@@ -1,5 +1,3 @@
-import { lazy } from 'react';
+import { lazyScreen } from '@/components/navigation/lazyScreen';
 
-export default lazy(() =>
-  import('@/components/news/NewsFormScreen').then((m) => ({ default: m.NewsFormScreen })),
-);
+export default lazyScreen('NewsFormScreen', () => import('@/components/news/NewsFormScreen'));

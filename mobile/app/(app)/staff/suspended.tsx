@@ -1,7 +1,6 @@
-import { lazy } from 'react';
+import { lazyScreen } from '@/components/navigation/lazyScreen';
 
-export default lazy(() =>
-  import('@/components/moderation/SuspensionsScreen').then((m) => ({
-    default: m.SuspensionsScreen,
-  })),
+export default lazyScreen(
+  'SuspensionsScreen',
+  () => import('@/components/moderation/SuspensionsScreen'),
 );

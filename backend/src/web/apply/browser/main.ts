@@ -36,6 +36,8 @@ function turnTo(control: HTMLElement | undefined): void {
 }
 
 async function send(application: Application): Promise<void> {
+  let label = sendButton.textContent;
+  sendButton.textContent = 'Sending…';
   sendButton.disabled = true;
   formError.textContent = '';
   try {
@@ -51,11 +53,12 @@ async function send(application: Application): Promise<void> {
     if (fields.clientId) {
       forgetAttempt();
       clearVideo();
-      sendButton.textContent = 'Send as a new application';
+      label = 'Send as a new application';
     }
     turnTo(status === 404 ? check().firstFault : showErrors(fields));
     formError.textContent = `${message} What you typed is still here.`;
   } finally {
+    sendButton.textContent = label;
     sendButton.disabled = false;
   }
 }

@@ -1,7 +1,7 @@
 import {
-  LIMITS,
   runUpload,
   uploadSizeSchema,
+  VIDEO_LIMITS,
   type UploadProgress,
   type UploadTransport,
 } from '@founder-video/contract';
@@ -9,7 +9,7 @@ import { call } from './call';
 import { draft, saveDraft, type VideoDraft } from './draft';
 import { byId } from './fields';
 
-const LIMITS_HINT = `Up to ${LIMITS.videoSeconds} seconds and ${LIMITS.mediaBytes / 2 ** 20} MB. Portrait fills the screen.`;
+const LIMITS_HINT = `Up to ${VIDEO_LIMITS}. Portrait fills the screen.`;
 
 /** `readyId` once the server has processed the video; until then, `problem` says what is lacking. */
 export const video: { readyId?: string; problem?: string; refusal?: string } = {};

@@ -1,5 +1,6 @@
-import { lazy } from 'react';
+import { lazyScreen } from '@/components/navigation/lazyScreen';
 
-export default lazy(() =>
-  import('@/components/draft/DraftEditorScreen').then((m) => ({ default: m.DraftEditorScreen })),
+export default lazyScreen(
+  'DraftEditorScreen',
+  () => import('@/components/draft/DraftEditorScreen'),
 );

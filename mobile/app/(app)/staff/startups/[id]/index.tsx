@@ -1,5 +1,3 @@
-import { lazy } from 'react';
+import { lazyScreen } from '@/components/navigation/lazyScreen';
 
-export default lazy(() =>
-  import('@/components/review/ReviewScreen').then((m) => ({ default: m.ReviewScreen })),
-);
+export default lazyScreen('ReviewScreen', () => import('@/components/review/ReviewScreen'));

@@ -1,5 +1,6 @@
-import { lazy } from 'react';
+import { lazyScreen } from '@/components/navigation/lazyScreen';
 
-export default lazy(() =>
-  import('@/components/draft/DraftPreviewScreen').then((m) => ({ default: m.DraftPreviewScreen })),
+export default lazyScreen(
+  'DraftPreviewScreen',
+  () => import('@/components/draft/DraftPreviewScreen'),
 );

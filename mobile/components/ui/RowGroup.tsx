@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/ui';
+import { Text } from './Text';
 
-export function SettingsGroup({ title, children }: PropsWithChildren<{ title: string }>) {
+export function RowGroup({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
     <View className="pt-2">
       <Text
