@@ -1,5 +1,5 @@
 import { renameSync, writeFileSync } from 'node:fs';
-import { enterPasscode, expect, expectAccessible, test } from './support';
+import { checkScreen, enterPasscode, expect, expectAccessible, test } from './support';
 import { chooseFiles, makeMedia } from './support/media';
 
 const make = (name, args) => makeMedia(`-f lavfi -i ${args}`, test.info().outputPath(name));
@@ -30,7 +30,7 @@ test('Acceptance check 3: Follow to feed', async ({ openApp, server }) => {
   await textBox(page).fill('Our first loom is weaving.');
   await chooseFiles(page, 'Library', [photo(), threePartVideo()]);
   await expect(row(page, 'Video 2')).toContainText('Ready', { timeout: 60_000 });
-  await expectAccessible(page);
+  await checkScreen(page, '/compose');
   await publishButton(page).click();
   await expect(page).toHaveURL(/\/updates$/);
   await expect(page.getByText('Our first loom is weaving.')).toBeVisible();

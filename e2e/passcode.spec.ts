@@ -70,7 +70,7 @@ test('a changed passcode replaces the old one, and is neither stored nor sent', 
   await tapIn(page, PASSCODE);
   await tapIn(page, '864209');
   await tapIn(page, '864200');
-  await expect(page.getByRole('alert')).toContainText('didn’t match');
+  await expect(page.getByRole('alert')).toContainText("didn't match");
   await tapIn(page, '864209');
   await tapIn(page, '864209');
   await expect(page.getByText('Passcode changed')).toBeVisible();

@@ -1,27 +1,10 @@
 import { WORDING } from '@founder-video/contract';
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { randomUUID } from 'node:crypto';
-import { Platform } from 'react-native';
 import { enterPasscode, phone, renderApp, server } from './support/app';
-
-async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function pickBirthDate(date: Date) {
-  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
-  await press(/^Birth date/);
-  if (Platform.OS === 'android') {
-    return act(async () => openDialog.mock.lastCall[0].onValueChange({}, date));
-  }
-  await screen.findByText('Done');
-  await act(async () => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, date));
-  await press('Done');
-  await waitFor(() => expect(screen.queryByText('Done') === null).toBe(true));
-}
+import { pickBirthDate, press } from './support/controls';
 
 test('sign-up takes the birth date from the phone’s picker and stops a 17-year-old', async () => {
   const email = `${randomUUID()}@example.test`;
