@@ -22,7 +22,8 @@ export interface CallOptions extends Pick<AxiosRequestConfig, 'signal' | 'onUplo
   token?: string;
 }
 
-const http = axios.create({ baseURL: `${serverUrl}/api` });
+// We set no cookies, and looking for one holds a browser's request back until the screen is drawn.
+const http = axios.create({ baseURL: `${serverUrl}/api`, withXSRFToken: false });
 
 function toApiError({ response, code }: AxiosError): ApiError {
   if (!response) {
