@@ -1,4 +1,4 @@
-import { expect, test } from 'bun:test';
+import { expect, setSystemTime, test } from 'bun:test';
 import { signIn } from '../src/services/auth.service';
 import { useServer } from './support/server';
 
@@ -45,6 +45,29 @@ test('link requests are limited alike for known and unknown addresses', async ()
     const request = () => server.visitor.attempt('requestLink', { body: { email } });
     expect(await statusesOf(5, request)).toEqual([204]);
     expect((await request()).status).toBe(429);
+  }
+});
+
+test('uses that arrive together are counted one by one, and for each person apart', async () => {
+  const people = ['one', 'two', 'three'];
+  const uses = Array.from({ length: 24 }, (_, n) => people[n % 3]);
+  const outcomes = await Promise.allSettled(
+    uses.map((who) => server.ctx.limiter.consume('linkMail', who)),
+  );
+  const allowed = uses.filter((_, n) => outcomes[n].status === 'fulfilled');
+  expect(allowed).toEqual(uses.slice(0, 3 * 5));
+});
+
+test('a count starts again once its period is over', async () => {
+  const use = () => server.ctx.limiter.consume('linkMail', 'patient');
+  for (let n = 0; n < 5; n++) await use();
+  await expect(use()).rejects.toMatchObject({ kind: 'rate_limited' });
+  setSystemTime(Date.now() + 16 * 60_000);
+  try {
+    for (let n = 0; n < 5; n++) await use();
+    await expect(use()).rejects.toMatchObject({ kind: 'rate_limited' });
+  } finally {
+    setSystemTime();
   }
 });
 

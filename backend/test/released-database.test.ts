@@ -4,7 +4,11 @@ import { unaccent } from '@electric-sql/pglite/contrib/unaccent';
 import { expect, test } from 'bun:test';
 import { connectPglite } from '../src/db/pglite';
 import { findByEmail } from '../src/services/auth.service';
+import { countUnread } from '../src/services/conversation.service';
 import { collectOwnData } from '../src/services/export.service';
+
+const FOUNDER_ID = 'f802edf1-2a7c-4575-a02b-488adf7f3d1a';
+const STARTUP_ID = '689d9a3c-4da2-446c-ba3d-52609251a428';
 
 // The fixture is a pg_dump of fictional data as release 1.0.0 stored it. It never changes.
 test('a database of release 1.0.0 migrates and opens whole', async () => {
@@ -23,5 +27,7 @@ test('a database of release 1.0.0 migrates and opens whole', async () => {
     messages: [{ text: 'A question' }],
     comments: [{ text: 'A comment' }],
   });
+  const founder = { id: FOUNDER_ID, role: 'founder', startupId: STARTUP_ID };
+  expect(await countUnread({ db }, founder)).toBe(1);
   await close();
 }, 120_000);

@@ -1,27 +1,27 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import * as t from '../db/schema';
 
-/** A person's rows, with listed columns only: the others can name someone else. */
+const userId = sql.placeholder('userId');
+
+/** A person's rows as JSON, with listed columns only: the others can name someone else. */
 function owned<Table extends PgTable>(
   table: Table,
   owner: PgColumn,
-  names: (keyof Table['_']['columns'])[],
-) {
+  names: (keyof Table['_']['columns'] & string)[],
+  distinctBy?: PgColumn,
+): SQL<object[]> {
   const columns = getTableColumns(table);
-  const fields = Object.fromEntries(names.map((name) => [name, columns[name]!]));
+  const fields = names.map((name) => sql`${columns[name]} as ${sql.identifier(name)}`);
   // Ids mean little to a reader, so a row about a startup also gets its name.
-  const startup = columns.startupId && {
-    startup: sql`(select name from startups where id = ${table}.startup_id)`,
-  };
-  return prepared((db) =>
-    db
-      .select({ ...fields, ...startup })
-      .from(table as PgTable)
-      .where(eq(owner, sql.placeholder('userId'))),
-  );
+  if (columns.startupId) {
+    fields.push(sql`(select name from startups where id = ${table}.startup_id) as startup`);
+  }
+  return sql`(select coalesce(json_agg(own), '[]') from (
+    select ${distinctBy && sql`distinct on (${distinctBy})`} ${sql.join(fields, sql`, `)}
+    from ${table} where ${eq(owner, userId)}) as own)`;
 }
 
 const account = owned(t.users, t.users.id, [
@@ -72,28 +72,19 @@ const LISTS = {
   ]),
   updates: owned(t.updates, t.updates.authorId, ['id', 'text', 'removed', 'createdAt']),
   uploads: owned(t.media, t.media.uploaderId, ['id', 'type', 'size', 'updateId', 'createdAt']),
-  blocks: (ctx: Context, { userId }: { userId: string }) =>
-    ctx.db
-      .selectDistinctOn([t.blocks.originId], {
-        origin: t.blocks.origin,
-        createdAt: t.blocks.createdAt,
-      })
-      .from(t.blocks)
-      .where(eq(t.blocks.blockerId, userId)),
+  blocks: owned(t.blocks, t.blocks.blockerId, ['origin', 'createdAt'], t.blocks.originId),
   reports: owned(t.reports, t.reports.reporterId, ['targetType', 'reason', 'note', 'createdAt']),
   notices: owned(t.notices, t.notices.userId, ['subject', 'reason', 'createdAt']),
 };
 
-export async function collectOwnData(
+// One statement, so that every list is from the same moment.
+const selectOwnData = prepared((db) =>
+  db
+    .select({ account: sql`${account} -> 0`, notifications: sql`${notifications} -> 0`, ...LISTS })
+    .from(sql`(select) as nothing`),
+);
+
+export const collectOwnData = async (
   ctx: Context,
   userId: string,
-): Promise<Record<string, unknown>> {
-  const lists = await Promise.all(
-    Object.entries(LISTS).map(async ([name, select]) => [name, await select(ctx, { userId })]),
-  );
-  return {
-    account: (await account(ctx, { userId }))[0],
-    notifications: (await notifications(ctx, { userId }))[0],
-    ...Object.fromEntries(lists),
-  };
-}
+): Promise<Record<string, unknown>> => (await selectOwnData(ctx, { userId }))[0]!;

@@ -36,13 +36,17 @@ const walk = sql`
       from ${ownFollows} and ${eq(follows.startupId, updates.startupId)})
   order by 1 desc, 2 desc limit ${PAGE_LIMIT}`;
 
-/** A page can only hold updates of the startups whose newest update would be on it. */
+/**
+ * A page can only hold updates of the startups whose newest update would be on it. `offset 0`
+ * has them sorted first, so that only those few are checked for being live.
+ */
 const busiest = sql`
-  select followed.startup_id, newest.at
-  from (select ${follows.startupId} from ${ownFollows}) followed,
-    lateral (${newestUpdates(sql`${updates.startupId} = followed.startup_id`, literal(1))}) newest
-  where ${isLive(sql`followed.startup_id`)}
-  order by newest.at desc, newest.id desc limit ${PAGE_LIMIT}`;
+  select startup_id, at from (
+    select followed.startup_id, newest.at
+    from (select ${follows.startupId} from ${ownFollows}) followed,
+      lateral (${newestUpdates(sql`${updates.startupId} = followed.startup_id`, literal(1))}) newest
+    order by newest.at desc, newest.id desc offset 0) ranked
+  where ${isLive(sql`ranked.startup_id`)} limit ${PAGE_LIMIT}`;
 
 const oldestOnPage = sql`(select case count(*) when ${PAGE_LIMIT} then min(at) else '-infinity' end
   from busiest)`;

@@ -14,7 +14,6 @@ import { literal, prepared } from '../db/prepared';
 import { follows, fundInterests, media, notes, ratings, startups, updates } from '../db/schema';
 import { cursorTime, FIRST_ID, LAST_ID, PAGE_LIMIT, readCursor, toPage } from '../utils/paging';
 import type { InterestRow } from '../views/interest.view';
-import { cardColumns } from './startup-card.service';
 import { startupIsLive } from './visibility';
 
 type OwnTable = typeof follows | typeof ratings | typeof fundInterests | typeof notes;
@@ -139,7 +138,9 @@ const prepareList = (list: InterestList, order: Order, isSearch: boolean) =>
         name: startups.name,
         tagline: startups.tagline,
         available: sql<boolean>`${startupIsLive}`,
-        pitch: cardColumns(viewerId).pitch,
+        pitchId: startups.pitchMediaId,
+        placeholder: sql<string>`(select ${media.placeholder} from ${media}
+          where ${eq(media.id, startups.pitchMediaId)})`,
         stars: valueOf<number>(ratings.stars),
         level: valueOf<Stance['level']>(fundInterests.level),
         state: valueOf<Stance['state']>(fundInterests.state),
@@ -155,7 +156,6 @@ const prepareList = (list: InterestList, order: Order, isSearch: boolean) =>
       })
       .from(startups)
       .innerJoin(sql`(${pageOfKeys(list, order, isSearch)}) as page`, eq(startups.id, heldId))
-      .leftJoin(media, eq(media.id, startups.pitchMediaId))
       .leftJoin(joinedMark(follows), sql`true`)
       .leftJoin(joinedMark(ratings), sql`true`)
       .leftJoin(joinedMark(fundInterests), sql`true`)

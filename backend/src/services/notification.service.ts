@@ -1,5 +1,5 @@
 import { notificationPrefsSchema, type NotificationKind } from '@founder-video/contract';
-import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import { follows, notificationPrefs, users } from '../db/schema';
@@ -8,35 +8,33 @@ import { hasBlocked } from './visibility';
 const BATCH_SIZE = 1000;
 
 const audienceId = sql.placeholder('audienceId');
-const senderId = sql.placeholder('senderId');
 
-const wantsKind = sql`case ${sql.placeholder('kind')}::text ${sql.join(
-  notificationPrefsSchema
-    .keyof()
-    .options.map((kind) => sql`when ${sql.raw(`'${kind}'`)} then ${notificationPrefs[kind]} `),
-)} end`;
+const prefOf = (kind: SQLWrapper): SQL =>
+  sql`case ${kind}::text ${sql.join(
+    notificationPrefsSchema
+      .keyof()
+      .options.map((name) => sql`when ${sql.raw(`'${name}'`)} then ${notificationPrefs[name]} `),
+  )} end`;
 
-/** The one place that decides who is notified: preference on, and sender not blocked. */
+/**
+ * The one place that decides who is notified: preference on, and sender not blocked. It reads a
+ * row of `users` joined to its `notification_prefs`.
+ */
+export const isNotified = (kind: SQLWrapper, senderId: SQLWrapper): SQL =>
+  sql`(${prefOf(kind)} and ${users.status} = 'active' and ${users.id} is distinct from ${senderId}
+    and not ${hasBlocked(users.id, senderId)})`;
+
 const recipientsAmong = (audience: SQL | undefined) =>
   prepared((db) =>
     db
       .select({ id: users.id })
       .from(users)
       .innerJoin(notificationPrefs, eq(notificationPrefs.userId, users.id))
-      .where(
-        and(
-          audience,
-          wantsKind,
-          eq(users.status, 'active'),
-          sql`${users.id} is distinct from ${senderId}`,
-          not(hasBlocked(users.id, senderId)),
-        ),
-      ),
+      .where(and(audience, isNotified(sql.placeholder('kind'), sql.placeholder('senderId')))),
   );
 
 const RECIPIENTS = {
   user: recipientsAmong(eq(users.id, audienceId)),
-  founders: recipientsAmong(eq(users.startupId, audienceId)),
   followers: recipientsAmong(
     sql`${users.id} in (select ${follows.userId} from ${follows}
       where ${eq(follows.startupId, audienceId)})`,
@@ -50,11 +48,11 @@ export interface Notification {
   subjectId: string;
   senderId?: string;
   audience: keyof typeof RECIPIENTS;
-  /** The user, or the startup whose founders or followers are meant. */
+  /** The user, or the startup whose followers are meant. */
   audienceId?: string;
 }
 
-/** Call it for a person or a team; queue the `notify` job for a large audience. */
+/** Call it for a person or the staff; queue the `notify` job for a large audience. */
 export async function notify(ctx: Context, notification: Notification): Promise<void> {
   const { kind, subjectId, audience, audienceId, senderId = null } = notification;
   const recipients = await RECIPIENTS[audience](ctx, { kind, audienceId, senderId });

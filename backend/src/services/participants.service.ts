@@ -2,17 +2,19 @@ import type { ReadOnlyReason } from '@founder-video/contract';
 import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
-import { conversations, messages, startups, users } from '../db/schema';
+import { conversations, messages, notificationPrefs, startups, users } from '../db/schema';
 import { rooms } from '../socket/realtime';
 import { found } from '../utils/refusal';
 import {
   blockedHere,
+  isTeamChat,
   perRole,
   readOnlyReason,
   TAKES_PART,
   viewerId,
   viewerValues,
 } from './conversation-access';
+import { isNotified } from './notification.service';
 import type { Viewer } from './session.service';
 import { startupIsLive } from './visibility';
 
@@ -21,6 +23,8 @@ export interface Participant {
   isFounder: boolean;
   blocksViewer: boolean;
   blockedByViewer: boolean;
+  /** Whether a message from the viewer would be pushed to them. */
+  wantsPush: boolean;
 }
 
 /** Where the viewer stands in a conversation: all that a write has to know, in one read. */
@@ -40,17 +44,22 @@ export interface Standing {
 /** A conversation by its id, or an investor's by its startup. */
 export type Destination = { conversationId: string } | { startupId: string };
 
+// No block applies in a team chat.
+const blockableSender = sql`case when ${isTeamChat} then null else ${viewerId}::uuid end`;
+
 const columns = {
   conversationId: conversations.id,
   startupId: startups.id,
-  isTeamChat: sql<boolean>`(${conversations.kind} = 'founder_team') is true`,
+  isTeamChat: sql<boolean>`(${isTeamChat}) is true`,
   readOnly: readOnlyReason,
   others: sql<Participant[]>`(select coalesce(json_agg(json_build_object(
       'id', ${users.id},
       'isFounder', ${users.role} = 'founder',
       'blocksViewer', ${blockedHere(users.id, viewerId)},
-      'blockedByViewer', ${blockedHere(viewerId, users.id)})), '[]')
-    from ${users} where ${users.id} <> ${viewerId}
+      'blockedByViewer', ${blockedHere(viewerId, users.id)},
+      'wantsPush', ${isNotified(sql`'newMessage'`, blockableSender)})), '[]')
+    from ${users} join ${notificationPrefs} on ${eq(notificationPrefs.userId, users.id)}
+    where ${users.id} <> ${viewerId}
       and ${or(eq(users.startupId, startups.id), eq(users.id, conversations.investorId))})`,
   signature: sql<string>`coalesce((select ${users.displayName} from ${users}
     where ${eq(users.id, viewerId)} and ${users.role} <> 'investor'), '')`,

@@ -50,17 +50,17 @@ function matchesWhere(passes: SQL | undefined): SQL {
       const hasFew = sql`(select count(*) from sample) < ${literal(MANY_MATCHES)}`;
       const order = sql`case ${tier} when ${resumed} then ${opaque('order', 'bigint')}
         else ${literal(FIRST_PLACE[0])} end`;
-      const isWanted = and(startupIsLive, passes, isAfter(order, opaque('id', 'uuid')));
+      const isWanted = and(passes, isAfter(order, opaque('id', 'uuid')));
       return sql`with closer as (${closer}),
         matching as materialized (select ${startups.id}, ${startups.discoverOrder},
-          ${isWanted} as is_wanted from ${startups} where ${matches}),
+          ${isWanted} as is_wanted from ${startups} where ${startupIsLive} and ${matches}),
         sample as (select * from matching limit ${literal(MANY_MATCHES)})
       select * from closer
       union all (select ${tier}, id from sample as ${startups}
         where (${isOpen} and ${hasFew}) is true and is_wanted ${firstOfPage})
       union all (select ${tier}, ${startups.id} from ${startups}
         where (${isOpen} and not ${hasFew}) is true
-          and ${isWanted} and coalesce(${matches}, false) ${firstOfPage})`;
+          and ${and(startupIsLive, isWanted)} and coalesce(${matches}, false) ${firstOfPage})`;
     },
     sql`select 0 as tier, null::uuid as match_id where false`,
   );
@@ -91,7 +91,7 @@ const selectFolded = prepared((db) =>
 const selectKnownTerms = prepared((db) =>
   db.select({ term: sql<string>`term` }).from(sql`unnest(${opaque('terms', 'text[]')}) as term`)
     .where(sql`(with matching as materialized (
-        select from ${startups} where ${startups.searchText} @@ term::tsquery)
+        select from ${startups} where ${startupIsLive} and ${startups.searchText} @@ term::tsquery)
       select true from matching limit 1)`),
 );
 

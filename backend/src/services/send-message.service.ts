@@ -115,16 +115,15 @@ async function deliver(
   ctx.realtime.emit(readersOf(standing), 'message:new', messageView(message), [own]);
   ctx.realtime.emit([own], 'message:new', messageView(message, viewer.id));
 
-  const investorId = standing.others.find((other) => !other.isFounder)?.id;
-  await notify(ctx, {
-    kind: 'newMessage',
-    subjectId: message.conversationId,
-    // No block applies in a team chat.
-    senderId: standing.isTeamChat ? undefined : viewer.id,
-    ...(viewer.role === 'founder'
-      ? { audience: standing.isTeamChat ? 'staff' : 'user', audienceId: investorId }
-      : { audience: 'founders', audienceId: standing.startupId }),
-  });
+  const subjectId = message.conversationId;
+  const isFounder = viewer.role === 'founder';
+  if (isFounder && standing.isTeamChat) {
+    return notify(ctx, { kind: 'newMessage', subjectId, audience: 'staff' });
+  }
+  const pushed = standing.others.filter(
+    (other) => other.wantsPush && other.isFounder !== isFounder,
+  );
+  await Promise.all(pushed.map(({ id }) => ctx.push.send(id, 'newMessage', { subjectId })));
 }
 
 /** A repeat gets the first answer, even if the conversation has closed since. */

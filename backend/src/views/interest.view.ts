@@ -1,16 +1,22 @@
 import type { Interest } from '@founder-video/contract';
-import { pitchView, type ShownMedia } from './media.view';
+import { posterAddress } from './media.view';
 
 type Dates = 'followedAt' | 'ratedAt' | 'signalledAt' | 'notedAt' | 'updatesSeenAt';
 
 export type InterestRow = Pick<Interest, 'stars' | 'level' | 'state' | 'newUpdates'> &
   Omit<Interest['startup'], 'poster'> &
-  Record<Dates, Date | null> & { pitch: ShownMedia | null; note: string | null };
+  Record<Dates, Date | null> & { pitchId: string | null; placeholder: string; note: string | null };
 
-function startupOf({ id, name, available, tagline, pitch }: InterestRow): Interest['startup'] {
-  if (!available || !pitch) return { id, name, available: false, tagline: '', poster: null };
-  const { posterUrl, placeholder } = pitchView(pitch);
-  return { id, name, available, tagline, poster: { posterUrl, placeholder } };
+function startupOf(row: InterestRow): Interest['startup'] {
+  const { id, name, available, tagline, pitchId, placeholder } = row;
+  if (!available || !pitchId) return { id, name, available: false, tagline: '', poster: null };
+  return {
+    id,
+    name,
+    available,
+    tagline,
+    poster: { posterUrl: posterAddress(pitchId), placeholder },
+  };
 }
 
 const timeOf = (date: Date | null) => date?.toISOString() ?? null;

@@ -45,6 +45,8 @@ const wordsIn = (...columns: string[]) =>
       regexp_replace(fold_text(${columns.join(" || ' ' || ")}), '[[:punct:]]', ' ', 'g'))`),
   );
 
+const isLive = (t: { status: AnyPgColumn }) => sql`${t.status} = 'live'`;
+
 /** Profiles change rarely, and every search would otherwise read the list of pending changes. */
 const SEARCH_INDEX = { fastupdate: false };
 
@@ -87,21 +89,15 @@ export const startups = pgTable(
     searchText: wordsIn('name', 'tagline', 'problem', 'solution', 'product', 'market', 'traction'),
   },
   (t) => [
-    index()
-      .on(t.discoverOrder, t.id)
-      .where(sql`${t.status} = 'live'`),
+    index().on(t.discoverOrder, t.id).where(isLive(t)),
     index().on(t.status, t.createdAt, t.id),
     index().on(t.createdAt, t.id),
     index().on(t.pitchMediaId),
-    index()
-      .on(t.country, t.discoverOrder, t.id)
-      .where(sql`${t.status} = 'live'`),
-    index()
-      .on(t.sector, t.discoverOrder, t.id)
-      .where(sql`${t.status} = 'live'`),
-    index().using('gin', t.searchName.op('gin_trgm_ops')).with(SEARCH_INDEX),
-    index().using('gin', t.searchHeading).with(SEARCH_INDEX),
-    index().using('gin', t.searchText).with(SEARCH_INDEX),
+    index().on(t.country, t.discoverOrder, t.id).where(isLive(t)),
+    index().on(t.sector, t.discoverOrder, t.id).where(isLive(t)),
+    index().using('gin', t.searchName.op('gin_trgm_ops')).with(SEARCH_INDEX).where(isLive(t)),
+    index().using('gin', t.searchHeading).with(SEARCH_INDEX).where(isLive(t)),
+    index().using('gin', t.searchText).with(SEARCH_INDEX).where(isLive(t)),
     check('tagline_length', sql`char_length(${t.tagline}) <= ${sql.raw(String(LIMITS.tagline))}`),
     check(
       'live_only_when_approved',
