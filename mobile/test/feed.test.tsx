@@ -7,7 +7,7 @@ const at = ({ id }, body?) => ({ params: { id }, body });
 const written = (text) => ({ clientId: randomUUID(), text });
 const button = (name) => screen.findByRole('button', { name });
 const press = async (name) => fireEvent.press(await button(name));
-const expectGone = (text) => waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
+const expectGone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 const type = async (text) =>
   fireEvent.changeText(await screen.findByLabelText('Write a comment'), text);
 

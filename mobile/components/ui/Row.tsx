@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
-import type { SwitchProps } from './Switch';
 import { SwitchTrack } from './SwitchTrack';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -69,6 +68,13 @@ export function Row({ trailing, onPress, disabled, ...label }: RowProps) {
   ) : (
     <View className={rowLayout}>{contents}</View>
   );
+}
+
+interface SwitchProps {
+  label: string;
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+  disabled?: boolean;
 }
 
 export function SwitchRow({
