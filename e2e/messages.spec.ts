@@ -175,3 +175,13 @@ test('a founder asks the platform team, and staff answer from the inbox', async 
   await expect(thread(founder)).toContainText(/Of course\.Fictional Staff/);
   await expect(founder.getByRole('button', { name: 'Conversation options' })).toBeHidden();
 });
+
+test('a founder who was removed from the team is told so, and offered no chat', async ({
+  openApp,
+  server,
+}) => {
+  const founder = await server.founderOf({ id: null });
+  const page = await openApp({ as: founder, url: '/messages' });
+  await expect(heading(page, 'You are no longer on a team')).toBeVisible();
+  await expect(page.getByRole('link')).toHaveCount(0);
+});

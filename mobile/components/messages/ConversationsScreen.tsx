@@ -1,5 +1,6 @@
 import { anonymousLabel, PLATFORM_TEAM, type Conversation } from '@founder-video/contract';
 import { router } from 'expo-router';
+import { NoTeam } from '@/components/approval/NoTeam';
 import { OfflineBanner } from '@/components/data/OfflineBanner';
 import { PagedList } from '@/components/data/PagedList';
 import { EmptyState, Header, Screen, Text } from '@/components/ui';
@@ -100,13 +101,22 @@ function NoConversations() {
 
 /** The Messages tab of investors and founders, and the staff's Founder inbox. */
 export function ConversationsScreen() {
-  const { role } = useUser();
+  const { role, startupId } = useUser();
   const conversations = useConversationList();
   const hasUnsent = useUnsentMessages().length > 0;
-  const listed = conversations.items.flatMap(({ id, startupId }) => [id, startupId]);
+  const listed = conversations.items.flatMap((item) => [item.id, item.startupId]);
   const Rows = role === 'founder' ? FounderRows : UnlistedRows;
-
   const { title, subtitle, icon } = LOOKS[role];
+
+  // What they wrote and could not send is still theirs to copy and discard.
+  if (role === 'founder' && !startupId) {
+    return (
+      <Screen tab scroll padded={false} header={<Header title={title} />}>
+        <UnlistedRows listed={[]} />
+        <NoTeam />
+      </Screen>
+    );
+  }
 
   return (
     <Screen tab header={<Header title={title} subtitle={subtitle} subtitleIcon={icon} />}>
