@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { checkScreen, enterPasscode, expect, test as base } from './support';
-import { button, closeSheet, heading, holdBack, radio, tab } from './support/controls';
+import { button, closeSheet, heading, holdBack, radio, shown, tab } from './support/controls';
 import { at, written } from './support/scenes';
 
 const STARTUP = 'Fictional Cooperative for Seaweed Packaging of Northern Spain';
 const FOUNDER = 'Fictional Maria Magdalena Wiśniewska Oyelaran of Antwerp';
 const INVESTOR = 'Fictional Maximilian Alexander von Hohenberg zu Lindau';
 const LINK = `https://example.test/${'a-very-long-address/'.repeat(4)}`;
-
-const shown = (page, words) => page.getByText(words).filter({ visible: true }).first();
 
 async function checkSheet(page, opener, name) {
   await opener.click();
