@@ -1,6 +1,4 @@
 import { expect, test } from 'bun:test';
-import fc from 'fast-check';
-import { encode } from 'iconv-lite';
 import { readCaptions } from '../src/adapters/captions';
 
 const CUES = [
@@ -56,47 +54,13 @@ const SAVED_AS = {
 test.each(Object.entries(SAVED_AS))(
   'SRT and WebVTT read alike when saved with %s',
   async (_, save) => {
-    expect(await readCaptions(save(SRT))).toEqual({ captions: CUES, warning: null });
-    expect(await readCaptions(save(VTT))).toEqual({ captions: CUES, warning: null });
+    expect(await readCaptions(save(SRT))).toEqual(CUES);
+    expect(await readCaptions(save(VTT))).toEqual(CUES);
   },
 );
 
-const srtOf = (lines) =>
-  lines
-    .map((line, n) => `${n + 1}\r\n00:00:0${n},000 --> 00:00:0${n},900\r\n${line}\r\n`)
-    .join('\r\n');
-
-async function linesIn(bytes) {
-  const { captions, warning } = await readCaptions(bytes);
-  return { lines: captions.map((cue) => cue.text), warning };
-}
-
 test.each([
-  ['windows-1252', 'Olá, sou a Inês.', 'Transformamos algas em embalagens que não poluem.'],
-  ['windows-1252', 'We’re Tidewrap.', 'A box costs €3 – and it composts in six weeks.'],
-  ['windows-1252', 'Größe zählt nicht.', 'Wir sparen 40 € im Monat.'],
-  ['windows-1250', 'Jestem Łucja z Łodzi.', 'Zbieramy słońce, żeby oszczędzać prąd.'],
-  ['windows-1251', 'Здравейте, аз съм Иван.', 'Правим опаковки от водорасли.'],
-  ['windows-1253', 'Γεια σας, είμαι η Μαρία.', 'Φτιάχνουμε συσκευασίες από φύκια.'],
-  ['windows-1257', 'Mes gaminame pakuotes iš jūros dumblių.', 'Ačiū už dėmesį.'],
-])('a file in %s is read, with a request to check it: %s', async (codePage, ...lines) => {
-  expect(await linesIn(encode(srtOf(lines), codePage))).toEqual({
-    lines,
-    warning: expect.stringContaining('Check the accents'),
-  });
-});
-
-test('UTF-8 is never taken for a code page, however few its accents', () => {
-  const word = fc.stringMatching(/^[a-z]{0,20}[aéłßжλ€’語][a-z]{0,20}$/);
-  const readsBack = async (lines) =>
-    void expect(await linesIn(Buffer.from(srtOf(lines)))).toEqual({ lines, warning: null });
-  return fc.assert(fc.asyncProperty(fc.array(word, { minLength: 1, maxLength: 5 }), readsBack), {
-    seed: 7,
-  });
-});
-
-test.each([
-  ['a video', Buffer.from('\0\0\0\x18ftypmp42\0\0\0\0'), /isn't text/],
+  ['an old code page', Buffer.from(SRT, 'latin1'), /Save it as UTF-8/],
   ['a mistyped time', Buffer.from(SRT.replace('00:00:04,250', '4 s')), /line 7/],
   ['an end before its start', Buffer.from(SRT.replace('06,000', '04,000')), /line 11/],
   ['captions that run together', Buffer.from(SRT.replaceAll('\n\n', '\n')), /empty line/],

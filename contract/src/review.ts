@@ -99,11 +99,7 @@ export const reviewRoutes = {
     path: '/staff/captions',
     summary: 'Read a WebVTT or SRT file into captions for a draft',
     fileField: 'file',
-    response: z.object({
-      captions: z.array(captionCueSchema),
-      /** What to check before saving them, fit to show. */
-      warning: z.string().nullable(),
-    }),
+    response: z.object({ captions: z.array(captionCueSchema) }),
   },
   sendForApproval: {
     method: 'post',

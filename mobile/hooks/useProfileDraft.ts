@@ -110,14 +110,11 @@ export function useDraftPitch({ draft }: Review, newPitchId: string | null): Pit
 /** Picks a WebVTT or SRT file and has the server read it. */
 export function useCaptionFile(
   onRead: (captions: CaptionCue[]) => unknown,
-): UseMutationResult<string | null, Error, void> {
+): UseMutationResult<void, Error, void> {
   return useMutation({
     async mutationFn() {
       const form = await pickCaptionFile();
-      if (!form) return null;
-      const { captions, warning } = await api('readCaptionFile', undefined, { form });
-      await onRead(captions);
-      return warning;
+      if (form) await onRead((await api('readCaptionFile', undefined, { form })).captions);
     },
   });
 }

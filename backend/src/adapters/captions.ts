@@ -1,26 +1,20 @@
-import type { RouteOutput } from '@founder-video/contract';
+import type { CaptionCue } from '@founder-video/contract';
 import { decodeHTMLStrict } from 'entities';
-import { detect } from 'jschardet';
 import { parseText } from 'media-captions';
-import { isAscii } from 'node:buffer';
-import { decode, labelToName } from 'whatwg-encoding';
+import { decode } from 'whatwg-encoding';
 import { MediaRefusal } from './media-refusal';
 
 const TIMING_LINE = /^[\d:.,]+\s*-+>/;
 /** Styling and voice tags, karaoke times, and the `{\an8}` codes that SRT editors add. */
 const MARKUP = /<\/?(?:[bciuv]|font|lang|ruby|rt)\b[^<>]*>|<[\d:.]+>|\{\\[^{}]*\}/gi;
 
-/** Unicode, and the code pages that Windows uses for the EU's languages. */
-const ENCODINGS = ['utf-8', ...[1250, 1251, 1252, 1253, 1257].map((page) => `windows-${page}`)];
-const CHECK_ACCENTS =
-  "This file doesn't say which alphabet it uses. Check the accents, above all in names.";
-
 /** Reads a WebVTT or SRT file, or throws a `MediaRefusal` that says what is wrong with it. */
-export async function readCaptions(bytes: Buffer): Promise<RouteOutput<'readCaptionFile'>> {
-  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
-  const text = decode(bytes, labelToName(encoding ?? 'utf-8') ?? 'UTF-8');
+export async function readCaptions(bytes: Uint8Array): Promise<CaptionCue[]> {
+  const text = decode(Buffer.from(bytes), 'UTF-8');
   if (/[\uFFFD\0]/.test(text)) {
-    throw new MediaRefusal("This file isn't text that we can read. Save it as UTF-8 and retry.");
+    throw new MediaRefusal(
+      "This isn't a UTF-8 text file, so its accents would be wrong. Save it as UTF-8 and retry.",
+    );
   }
   // SRT is WebVTT with commas in its times, so one parser reads both.
   const lines = text
@@ -44,12 +38,7 @@ export async function readCaptions(bytes: Buffer): Promise<RouteOutput<'readCapt
   if (captions.length === 0) {
     throw new MediaRefusal('This file has no captions. Use a WebVTT (.vtt) or SRT (.srt) file.');
   }
-  // Code pages share their bytes, so a lone foreign name can be read in the wrong one.
-  const isGuess = /^windows/i.test(encoding ?? '') && !isAscii(bytes);
-  return {
-    captions: captions.sort((a, b) => a.start - b.start),
-    warning: isGuess ? CHECK_ACCENTS : null,
-  };
+  return captions.sort((a, b) => a.start - b.start);
 }
 
 const toMillisecond = (seconds: number) => Math.round(seconds * 1000) / 1000;

@@ -19,7 +19,9 @@ export const saveDraft: Handler<'saveDraft'> = async ({ ctx, viewer, params, bod
   version: await drafts.saveDraft(ctx, viewer, params.id, body),
 });
 
-export const captions: Handler<'readCaptionFile'> = ({ file }) => drafts.captionsFrom(file!.buffer);
+export const captions: Handler<'readCaptionFile'> = async ({ file }) => ({
+  captions: await drafts.captionsFrom(file!.buffer),
+});
 
 export const sendForApproval: Handler<'sendForApproval'> = ({ ctx, viewer, params, body }) =>
   drafts.sendForApproval(ctx, viewer, params.id, body.version);

@@ -1,4 +1,4 @@
-import { profileContentSchema, type RouteOutput, type RouteRequest } from '@founder-video/contract';
+import { profileContentSchema, type CaptionCue, type RouteRequest } from '@founder-video/contract';
 import { eq, sql } from 'drizzle-orm';
 import { readCaptions } from '../adapters/captions';
 import type { Context } from '../context';
@@ -64,7 +64,5 @@ export const sendForApproval = (
     await logStaffAction(ctx, staff, { action: 'send_for_approval', subjectId: startupId });
   });
 
-export async function captionsFrom(file: Buffer): Promise<RouteOutput<'readCaptionFile'>> {
-  const { captions, warning } = await readCaptions(file);
-  return { captions: profileContentSchema.shape.captions.parse(captions), warning };
-}
+export const captionsFrom = async (file: Uint8Array): Promise<CaptionCue[]> =>
+  profileContentSchema.shape.captions.parse(await readCaptions(file));

@@ -54,7 +54,6 @@ export function VideoFields({ review, draft, errorAt }: FieldsProps & { review: 
         onPress={() => captionFile.mutate()}
       />
       {captionFile.error && <Notice tone="danger">{messageOf(captionFile.error)}</Notice>}
-      {captionFile.data && <Notice tone="warning">{captionFile.data}</Notice>}
       <RowsEditor
         noun="caption"
         rows={captions}
