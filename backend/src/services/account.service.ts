@@ -1,10 +1,10 @@
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
+import { hashPassword } from '../adapters/passwords';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import { sessions, users, type UserRow } from '../db/schema';
 import { inTransaction } from '../db/transaction';
 import { fieldRefusal, found, Refusal } from '../utils/refusal';
-import { hashPassword } from './auth.service';
 import { followRename } from './conversation.service';
 import { endSessionsOf, type Viewer } from './session.service';
 

@@ -1,18 +1,10 @@
 import { isAdult, LIMITS, WORDING, type RouteRequest } from '@founder-video/contract';
-import bcrypt from 'bcrypt';
 import { eq } from 'drizzle-orm';
+import { hashPassword, passwordMatches } from '../adapters/passwords';
 import type { Context } from '../context';
 import { users, type UserRow } from '../db/schema';
 import { fieldRefusal, Refusal } from '../utils/refusal';
 import { startSession, type NewSession } from './session.service';
-
-const BCRYPT_COST = 10;
-
-export const hashPassword = (password: string): Promise<string> =>
-  bcrypt.hash(password, BCRYPT_COST);
-
-// Compared against when there is no password, so that the answer takes as long.
-const UNMATCHABLE_HASH = bcrypt.genSaltSync(BCRYPT_COST).padEnd(60, '.');
 
 type SignUp = RouteRequest<'signUp'>['body'];
 type Membership = Pick<
@@ -50,7 +42,7 @@ export async function findByEmail(ctx: Context, email: string): Promise<UserRow 
 export async function signIn(ctx: Context, email: string, password: string): Promise<NewSession> {
   await ctx.limiter.check('wrongPassword', email);
   const user = await findByEmail(ctx, email);
-  const matches = await bcrypt.compare(password, user?.passwordHash ?? UNMATCHABLE_HASH);
+  const matches = await passwordMatches(password, user?.passwordHash);
   if (user && matches && Buffer.byteLength(password) <= LIMITS.passwordMaxBytes) {
     // Again, since guesses sent together all pass the first check.
     await ctx.limiter.check('wrongPassword', email);

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { DEMO_PASSWORD } from '../../demo/accounts';
 import type { Context } from '../../src/context';
 import * as t from '../../src/db/schema';
-import { hashPassword } from '../../src/services/auth.service';
+import { hashPassword } from '../../src/adapters/passwords';
 import { startSession } from '../../src/services/session.service';
 
 let passwordHash: Promise<string> | undefined;
