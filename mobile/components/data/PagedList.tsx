@@ -6,6 +6,7 @@ import { useColors } from '@/design/theme';
 import type { PagedQuery } from '@/hooks/useRouteQuery';
 import { messageOf } from '@/services/apiError';
 import { toast } from '@/store/overlay';
+import { ListCell } from './ListCell';
 import { loadNextPage, NextPageState } from './NextPage';
 import { QueryState } from './QueryState';
 
@@ -56,6 +57,7 @@ export function PagedList<Item>({
       ref={listRef}
       data={items}
       keyExtractor={idOf}
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       // New rows belong at the top of the screen, not hidden above it.
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: 80 }}
