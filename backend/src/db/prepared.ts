@@ -23,6 +23,9 @@ export const hasRow = (from: SQL): SQL<boolean> =>
 export const opaque = (name: string, type: string): SQL =>
   sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`;
 
+/** The pool, or the one connection of a transaction, which later transactions use again. */
+const clientOf = (db: Database): object => (db._.session as unknown as { client: object }).client;
+
 let statementCount = 0;
 
 /**
@@ -33,10 +36,7 @@ export function prepared<Result>(
   build: (db: Database) => Preparable<Result>,
 ): (ctx: Context, values?: Record<string, unknown>) => Promise<Result> {
   const name = `statement_${++statementCount}`;
-  const statements = new WeakMap<Database, ReturnType<Preparable<Result>['prepare']>>();
-  return ({ db }, values) => {
-    let statement = statements.get(db);
-    if (!statement) statements.set(db, (statement = build(db).prepare(name)));
-    return statement.execute(values);
-  };
+  const statements = new WeakMap<object, ReturnType<Preparable<Result>['prepare']>>();
+  return ({ db }, values) =>
+    statements.getOrInsertComputed(clientOf(db), () => build(db).prepare(name)).execute(values);
 }

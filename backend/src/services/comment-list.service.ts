@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import { comments, updates, users, type CommentRow } from '../db/schema';
-import { limitFor, readCursor, toPage } from '../utils/paging';
+import { ownLimitFor, readCursor, toPage } from '../utils/paging';
 import type { Viewer } from './session.service';
 import { getUpdate, readableUpdate, viewerId, viewerValues } from './update-list.service';
 import { hasBlocked } from './visibility';
@@ -36,7 +36,7 @@ const commentsAfter = prepared((db) =>
             > (${sql.placeholder('thread')}, ${sql.placeholder('position')})
           and exists (select from ${readableUpdate})
         order by ${comments.thread}, ${comments.position}
-        limit ${limitFor(COMMENTS_PER_PAGE)}) picked`,
+        limit ${ownLimitFor(COMMENTS_PER_PAGE)}) picked`,
     )
     .innerJoin(comments, sql`${comments.id} = picked.id`)
     .innerJoin(updates, eq(updates.id, comments.updateId))

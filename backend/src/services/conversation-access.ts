@@ -1,5 +1,5 @@
 import type { ReadOnlyReason, Role } from '@founder-video/contract';
-import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { hasRow } from '../db/prepared';
 import { blocks, conversations, messages, startups, users } from '../db/schema';
 import type { Viewer } from './session.service';
@@ -36,19 +36,22 @@ export const perRole = <Statement>(
   staff: build(TAKES_PART.staff, 'staff'),
 });
 
+const hasBlockedFromHere = (blockerId: SQLWrapper): SQL =>
+  hasRow(
+    sql`${blocks} where ${and(eq(blocks.blockerId, blockerId), eq(blocks.originId, conversations.id))}`,
+  );
+
 /**
  * Whether a block stands between two people in this conversation. One made from the conversation
  * itself also covers founders who joined later, and none applies in a team chat.
  */
 export const blockedHere = (blockerId: SQLWrapper, otherId: SQLWrapper): SQL =>
-  sql`(${isWithInvestor} and exists (select from ${blocks}
-    where ${eq(blocks.blockerId, blockerId)} and (${eq(blocks.blockedId, otherId)}
-      or ${and(eq(blocks.originId, conversations.id), eq(blocks.blockerId, conversations.investorId))})))`;
+  sql`(${isWithInvestor} and (${hasBlocked(blockerId, otherId)}
+    or ((${blockerId} = ${conversations.investorId}) is true and ${hasBlockedFromHere(blockerId)})))`;
 
 /** The viewer has blocked the whole other side, and the conversation leaves their list. */
-export const viewerIsBlocking = sql<boolean>`exists (select from ${blocks}
-  where ${eq(blocks.blockerId, viewerId)}
-    and ${or(eq(blocks.blockedId, conversations.investorId), eq(blocks.originId, conversations.id))})`;
+export const viewerIsBlocking = sql<boolean>`case when ${viewerIsFounder}
+  then ${hasBlocked(viewerId, conversations.investorId)} else ${hasBlockedFromHere(viewerId)} end`;
 
 /** Every list, preview, count and receipt of messages goes by this. */
 export const messageIsVisible = sql`(not ${messages.removed}

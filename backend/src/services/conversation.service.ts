@@ -5,7 +5,13 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { hasRow, literal, opaque, prepared } from '../db/prepared';
 import { blocks, conversations, messages, STAFF_INBOX, startups, users } from '../db/schema';
-import { olderThanCursor, PAGE_LIMIT, readTimeCursor, toPage } from '../utils/paging';
+import {
+  olderThanCursor,
+  OWN_PAGE_LIMIT,
+  PAGE_LIMIT,
+  readTimeCursor,
+  toPage,
+} from '../utils/paging';
 import { fieldRefusal, found } from '../utils/refusal';
 import type { ThreadRow } from '../views/conversation.view';
 import {
@@ -76,7 +82,7 @@ const selectPage = perRole((takesPart, role) =>
       olderThanCursor(conversations.lastMessageAt, conversations.id),
     )
       .orderBy(desc(conversations.lastMessageAt), desc(conversations.id))
-      .limit(PAGE_LIMIT),
+      .limit(role === 'staff' ? PAGE_LIMIT : OWN_PAGE_LIMIT),
   ),
 );
 

@@ -12,7 +12,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { literal, prepared } from '../db/prepared';
 import { follows, fundInterests, media, notes, ratings, startups, updates } from '../db/schema';
-import { cursorTime, FIRST_ID, LAST_ID, PAGE_LIMIT, readCursor, toPage } from '../utils/paging';
+import { cursorTime, FIRST_ID, LAST_ID, OWN_PAGE_LIMIT, readCursor, toPage } from '../utils/paging';
 import type { InterestRow } from '../views/interest.view';
 import { startupIsLive } from './visibility';
 
@@ -101,10 +101,7 @@ const keyOf = ({ lead }: Order) => [...(lead ? [sql`lead`] : []), heldAt, heldId
 const orderOf = (order: Order) =>
   commas(keyOf(order).map((part) => sql`${part} ${sql.raw(order.direction)}`));
 
-/**
- * A page's ids and sort keys. `offset 0` has the lead worked out once a row. The limit is hidden
- * from the planner, which then walks the date index rather than sort what it takes for a few rows.
- */
+/** A page's ids and sort keys. `offset 0` has the lead worked out once a row. */
 function pageOfKeys(list: InterestList, order: Order, isSearch: boolean): SQL {
   const { direction, lead } = order;
   const types = [...(lead ? [lead.type] : []), 'timestamptz', 'uuid'];
@@ -115,7 +112,7 @@ function pageOfKeys(list: InterestList, order: Order, isSearch: boolean): SQL {
     ${lead && sql`cross join lateral (select ${lead.value} as lead offset 0) as ranked`}
     ${isSearch ? sql`left join ${joinedMark(notes)} on true` : undefined}
     where ${and(isLater, isSearch ? matchesSearch : undefined)}
-    order by ${orderOf(order)} limit (select ${PAGE_LIMIT})`;
+    order by ${orderOf(order)} limit ${OWN_PAGE_LIMIT}`;
 }
 
 const valueOf = <Value>(column: SQLWrapper) => sql<Value | null>`${column}`;

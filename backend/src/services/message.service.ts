@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import { conversations, messages, users } from '../db/schema';
 import { rooms } from '../socket/realtime';
-import { limitFor, readCursor, toPage } from '../utils/paging';
+import { ownLimitFor, readCursor, toPage } from '../utils/paging';
 import type { ShownMessage } from '../views/conversation.view';
 import { messageIsUnread, messageIsVisible, perRole, viewerValues } from './conversation-access';
 import { roomsAmong, standingIn } from './participants.service';
@@ -46,7 +46,7 @@ const selectPage = perRole((takesPart) =>
         ),
       )
       .orderBy(desc(messages.position))
-      .limit(limitFor(MESSAGES_PER_PAGE)),
+      .limit(ownLimitFor(MESSAGES_PER_PAGE)),
   ),
 );
 

@@ -3,7 +3,7 @@ import { and, eq, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import { likes, media, startups, updates, users } from '../db/schema';
-import { olderThanCursor, PAGE_LIMIT, readTimeCursor, toPage } from '../utils/paging';
+import { olderThanCursor, OWN_PAGE_LIMIT, readTimeCursor, toPage } from '../utils/paging';
 import { found } from '../utils/refusal';
 import type { ShownMedia } from '../views/media.view';
 import type { Viewer } from './session.service';
@@ -26,7 +26,7 @@ export const readableUpdate = sql`${updates} join ${startups} on ${eq(startups.i
   where ${and(eq(updates.id, id), updateIsShown, startupIsOpen)}`;
 
 /** Rows `(at, id)` of the updates that meet `condition`, newest first from the cursor. */
-export const newestUpdates = (condition: SQL, limit = PAGE_LIMIT): SQL =>
+export const newestUpdates = (condition: SQL, limit = OWN_PAGE_LIMIT): SQL =>
   sql`select ${updates.createdAt} as at, ${updates.id} from ${updates}
     where ${condition} and ${updateIsShown}
       and ${olderThanCursor(updates.createdAt, updates.id)}
@@ -117,7 +117,7 @@ const likedWhere = (condition: SQL) =>
     and (select ${updateIsShown} and ${startupIsLive} and ${condition}
       from ${updates} join ${startups} on ${eq(startups.id, updates.startupId)}
       where ${eq(updates.id, likes.updateId)})
-  order by 1 desc, 2 desc limit ${PAGE_LIMIT}`);
+  order by 1 desc, 2 desc limit ${OWN_PAGE_LIMIT}`);
 
 const likedUpdates = likedWhere(sql`true`);
 /** Every word of the search is somewhere in the startup's name or the text. */

@@ -10,6 +10,14 @@ export const PAGE_SIZE = 20;
 export const limitFor = (size: number): SQL & number => literal(size + 1);
 export const PAGE_LIMIT = limitFor(PAGE_SIZE);
 
+/**
+ * The same for one owner's rows, hidden from the planner. It expects fewer than a page of them, and
+ * would as soon sort them all as walk their index, even for an owner who has thousands.
+ */
+export const ownLimitFor = (size: number): SQL & number =>
+  sql`(select ${limitFor(size)})` as SQL & number;
+export const OWN_PAGE_LIMIT = ownLimitFor(PAGE_SIZE);
+
 export const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 export const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 

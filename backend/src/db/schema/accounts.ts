@@ -114,6 +114,7 @@ export const invitations = pgTable(
   },
   (t) => [
     index().on(t.startupId),
+    index().on(t.email),
     check('founders_join_a_startup', sql`(${t.role} = 'founder') = (${t.startupId} is not null)`),
   ],
 );

@@ -19,6 +19,7 @@ export const blocks = pgTable(
   },
   (t) => [
     unique().on(t.blockerId, t.blockedId, t.originId),
+    index().on(t.blockerId, t.originId),
     index().on(t.blockedId),
     check('not_oneself', sql`${t.blockerId} <> ${t.blockedId}`),
   ],

@@ -30,7 +30,12 @@ export const reports = pgTable(
     state: reportState().notNull().default('open'),
     createdAt: instantNow(),
   },
-  (t) => [index().on(t.state, t.createdAt, t.id), index().on(t.reporterId), index().on(t.authorId)],
+  (t) => [
+    index().on(t.state, t.createdAt, t.id),
+    index().on(t.reporterId),
+    index().on(t.authorId),
+    index().on(t.targetId),
+  ],
 );
 export type ReportRow = typeof reports.$inferSelect;
 
@@ -61,7 +66,7 @@ export const staffActions = pgTable(
     reason: text(),
     createdAt: instantNow(),
   },
-  (t) => [index().on(t.createdAt, t.id)],
+  (t) => [index().on(t.createdAt, t.id), index().on(t.subjectId)],
 );
 
 export const announcements = pgTable('announcements', {

@@ -137,12 +137,16 @@ export const faqs = pgTable(
   (t) => [unique().on(t.startupId, t.position)],
 );
 
-export const applications = pgTable('applications', {
-  startupId: belongsTo(() => startups.id).primaryKey(),
-  clientId: uuid().notNull().unique(),
-  contactName: text().notNull(),
-  contactEmail: text().notNull(),
-});
+export const applications = pgTable(
+  'applications',
+  {
+    startupId: belongsTo(() => startups.id).primaryKey(),
+    clientId: uuid().notNull().unique(),
+    contactName: text().notNull(),
+    contactEmail: text().notNull(),
+  },
+  (t) => [index().on(t.contactEmail)],
+);
 
 /** What staff are editing. Every startup has one, and no investor ever sees it. */
 export const profileDrafts = pgTable(
