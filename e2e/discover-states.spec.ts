@@ -33,8 +33,8 @@ test('Discover says when it is loading, has failed, is offline or has no match',
   await expectWatching(page, 'Tidewrap');
 
   await button(page, 'Filters').tap();
-  await page.getByRole('checkbox', { name: 'Finland' }).tap();
   await page.getByRole('checkbox', { name: 'Mobility' }).tap();
+  await page.getByRole('checkbox', { name: 'Finland' }).tap();
   await page.context().setOffline(true);
   await closeSheet(page, 'Show startups');
   await expect(heading(page, "You're offline")).toBeVisible();
@@ -69,8 +69,8 @@ test('the longest card fits, and search never answers for other words', async ({
   });
   const page = await openApp({ as: investor });
   await button(page, 'Filters').tap();
-  await page.getByRole('checkbox', { name: /South Georgia/ }).tap();
   await page.getByRole('switch', { name: 'Not seen yet' }).tap();
+  await page.getByRole('checkbox', { name: /South Georgia/ }).tap();
   await closeSheet(page, 'Show startups');
   await expectWatching(page, LONGEST_NAME);
   await button(page, 'Follow').tap();

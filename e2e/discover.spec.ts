@@ -136,9 +136,8 @@ test('a pitch that fails shows its poster and Retry, and the feed goes on', asyn
 test('filters narrow the feed, and search finds a misspelt name', async ({ openApp, server }) => {
   const page = await openApp({ as: await server.investor() });
   await button(page, 'Filters').tap();
-  // The country first: the sheet grows when the countries arrive, and a tap then could miss.
-  await page.getByRole('checkbox', { name: 'Belgium' }).tap();
   await page.getByRole('checkbox', { name: 'Mobility' }).tap();
+  await page.getByRole('checkbox', { name: 'Belgium' }).tap();
   await checkScreen(page);
   await closeSheet(page, 'Show startups');
   await expectWatching(page, 'Vélomule');

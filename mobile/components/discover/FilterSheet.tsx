@@ -87,16 +87,19 @@ export function FilterSheet({ visible, filters, onApply, onClose }: FilterSheetP
         />
       </Group>
       <Group title="Country">
-        <QueryState query={countries} skeleton={<Skeleton className="h-32" />}>
-          {({ countries: codes }) => (
-            <Chips
-              label="Country"
-              options={countryOptions(codes)}
-              value={chosen.country}
-              onChange={(country) => change({ country })}
-            />
-          )}
-        </QueryState>
+        {/* Room is kept, or the sheet would grow under a finger when the countries arrive. */}
+        <View className="min-h-72">
+          <QueryState query={countries} skeleton={<Skeleton className="h-32" />}>
+            {({ countries: codes }) => (
+              <Chips
+                label="Country"
+                options={countryOptions(codes)}
+                value={chosen.country}
+                onChange={(country) => change({ country })}
+              />
+            )}
+          </QueryState>
+        </View>
       </Group>
     </Sheet>
   );
