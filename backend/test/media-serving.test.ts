@@ -1,5 +1,5 @@
 import { pacedAddress } from '@founder-video/contract';
-import { beforeAll, expect, test } from 'bun:test';
+import { beforeAll, expect, spyOn, test } from 'bun:test';
 import { eq } from 'drizzle-orm';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { media, startups, updates } from '../src/db/schema';
@@ -9,6 +9,7 @@ import { mediaItemView, pitchView, signedPitchView } from '../src/views/media.vi
 import { insertMedia } from './stand-in/factories';
 import { scratchFolder } from './support/media-files';
 import { useServer } from './support/server';
+import { eventually } from './support/sockets';
 import { smallPhoto, upload } from './support/uploads';
 
 const server = useServer();
@@ -53,6 +54,38 @@ test('a paced video arrives whole, and never sooner than its pace allows', async
   expect(Buffer.from(await response.bytes()).equals(long.subarray(100))).toBe(true);
   // A slow machine can only lengthen this.
   expect(performance.now() - startedAt).toBeGreaterThan(300);
+});
+
+test.each([
+  ['before a plain video starts', String, true],
+  ['before a paced video starts', pacedAddress, true],
+  ['during a plain video', String, false],
+  ['during a paced video', pacedAddress, false],
+])('hanging up %s leaves no file open and logs no error', async (_, addressOf, isEarly) => {
+  const { pitch, address } = await startupWithPitch();
+  const { mediaStore, log } = server.ctx;
+  await Bun.write(scratch('long'), Buffer.alloc(30_000_000));
+  await mediaStore.put(`${pitch.id}/720.mp4`, scratch('long'));
+  const player = new AbortController();
+  const { size } = mediaStore;
+  using errors = spyOn(log, 'error');
+  using reads = spyOn(mediaStore, 'read');
+  using sizes = spyOn(mediaStore, 'size').mockImplementation(async (key) => {
+    if (isEarly) player.abort();
+    await Bun.sleep(100);
+    return size(key);
+  });
+
+  await fetch(server.url + addressOf(address), { signal: player.signal }).catch(() => {});
+  player.abort();
+  await sizes.mock.results[0].value;
+  await Bun.sleep(100);
+
+  await eventually(
+    () => expect(reads.mock.results.every(({ value }) => value.closed)).toBe(true),
+    5,
+  );
+  expect(errors).not.toHaveBeenCalled();
 });
 
 test('ranges are answered', async () => {

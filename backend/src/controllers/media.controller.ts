@@ -47,10 +47,11 @@ export const serveFile =
     if (range) res.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${size}`);
     if (req.method === 'HEAD') return void res.end();
 
+    // Every swipe hangs up on a video: before it starts, or while it is sent.
+    if (res.destroyed) return;
     const bytes = ctx.mediaStore.read(key, range);
     const sending = PACED in req.query ? pipeline(bytes, pace, res) : pipeline(bytes, res);
     await sending.catch((error: NodeJS.ErrnoException) => {
-      // Every swipe hangs up on a video.
       if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
     });
   };
