@@ -21,35 +21,37 @@ type OwnTable = typeof follows | typeof ratings | typeof fundInterests | typeof 
 const { placeholder } = sql;
 const viewerId = placeholder('viewerId');
 
-const heldIn = (table: OwnTable, date: SQLWrapper) =>
-  sql`select ${table.startupId} as held_id, ${date} as held_at from ${table}
-    where ${eq(table.userId, viewerId)}`;
-
-const SINGLE_LISTS = {
-  following: heldIn(follows, follows.createdAt),
-  rated: heldIn(ratings, ratings.updatedAt),
-  funding: heldIn(fundInterests, fundInterests.updatedAt),
-  noted: heldIn(notes, notes.updatedAt),
+const MARKS = {
+  following: { table: follows, date: follows.createdAt },
+  rated: { table: ratings, date: ratings.updatedAt },
+  funding: { table: fundInterests, date: fundInterests.updatedAt },
+  noted: { table: notes, date: notes.updatedAt },
 };
 
-/** The startups of each list, with the date that the list shows. */
-const LISTS: Record<InterestList, SQL> = {
-  ...SINGLE_LISTS,
-  all: sql`select held_id, max(held_at) as held_at
-    from (${sql.join(Object.values(SINGLE_LISTS), sql` union all `)}) as marks group by held_id`,
-};
+const heldIn = ({ table, date }: (typeof MARKS)[keyof typeof MARKS]) =>
+  sql`(select *, ${table.startupId} as held_id, ${date} as held_at from ${table}
+    where ${eq(table.userId, viewerId)}) as ${table}`;
+
+const heldAnywhere = sql`(select held_id, max(held_at) as held_at from (${sql.join(
+  Object.values(MARKS).map((mark) => sql`select held_id, held_at from ${heldIn(mark)}`),
+  sql` union all `,
+)}) as marks group by held_id) as held`;
 
 /**
- * One primary-key look-up for each row. A plain join is planned for the average person, who holds
- * a handful of startups, and takes quadratic time for one who holds thousands.
+ * A mark's columns, by one primary-key look-up for each row. A plain join is planned for the average
+ * person, who holds a handful of startups, and takes quadratic time for one who holds thousands.
  */
-const ownRow = (table: OwnTable) => sql`from ${table}
-  where ${and(eq(table.userId, viewerId), eq(table.startupId, sql`held_id`))} limit 1`;
+const joinedMark = (table: OwnTable) => sql`lateral (select * from ${table}
+  where ${and(eq(table.userId, viewerId), eq(table.startupId, sql`held_id`))} limit 1) as ${table}`;
 
-const own = (value: SQLWrapper, table: OwnTable) => sql`(select ${value} ${ownRow(table)})`;
-
-/** Offers a mark's columns under its table's name. */
-const joinedMark = (table: OwnTable) => sql`lateral (select * ${ownRow(table)}) as ${table}`;
+/** A list's startups with the date that it shows, and the columns of the viewer's `marks` on them. */
+function heldWith(list: InterestList, marks: (OwnTable | undefined)[]): SQL {
+  const own = list === 'all' ? undefined : MARKS[list];
+  const joins = marks.map((table) =>
+    table && table !== own?.table ? sql`left join ${joinedMark(table)} on true` : sql``,
+  );
+  return sql.join([own ? heldIn(own) : heldAnywhere, ...joins], sql` `);
+}
 
 const [heldAt, heldId] = [sql`held_at`, sql`held_id`];
 const cursorPart = (index: number, type: string) =>
@@ -58,12 +60,24 @@ const cursorPart = (index: number, type: string) =>
 interface Order {
   direction: 'asc' | 'desc';
   /** What comes before the date and the id, which settle ties. */
-  lead?: { value: SQLWrapper; type: 'int' | 'text'; schema: z.ZodType; start: unknown };
+  lead?: {
+    value: SQLWrapper;
+    mark?: OwnTable;
+    type: 'int' | 'text';
+    schema: z.ZodType;
+    start: unknown;
+  };
 }
 
-const highestFirst = (value: SQL): Order => ({
+const highestFirst = (mark: OwnTable, value: SQLWrapper): Order => ({
   direction: 'desc',
-  lead: { value, type: 'int', schema: z.int().min(0).max(MOST_STARS), start: MOST_STARS },
+  lead: {
+    value: sql`coalesce(${value}, 0)::int`,
+    mark,
+    type: 'int',
+    schema: z.int().min(0).max(MOST_STARS),
+    start: MOST_STARS,
+  },
 });
 
 /** A withdrawn interest comes after every active one. */
@@ -81,8 +95,8 @@ const ORDERS: Record<InterestSort, Order> = {
       start: '',
     },
   },
-  stars: highestFirst(sql`coalesce(${own(ratings.stars, ratings)}, 0)::int`),
-  level: highestFirst(sql`coalesce(${own(strength, fundInterests)}, 0)`),
+  stars: highestFirst(ratings, ratings.stars),
+  level: highestFirst(fundInterests, strength),
 };
 
 const words = sql`string_to_array(fold_text(${placeholder('words')}), ' ')`;
@@ -101,16 +115,15 @@ const keyOf = ({ lead }: Order) => [...(lead ? [sql`lead`] : []), heldAt, heldId
 const orderOf = (order: Order) =>
   commas(keyOf(order).map((part) => sql`${part} ${sql.raw(order.direction)}`));
 
-/** A page's ids and sort keys. `offset 0` has the lead worked out once a row. */
+/** A page's ids and sort keys. */
 function pageOfKeys(list: InterestList, order: Order, isSearch: boolean): SQL {
   const { direction, lead } = order;
   const types = [...(lead ? [lead.type] : []), 'timestamptz', 'uuid'];
   const cursor = commas(types.map((type, index) => cursorPart(index, type)));
   const isLater = sql`(${commas(keyOf(order))}) ${direction === 'asc' ? sql`>` : sql`<`} (${cursor})`;
-  return sql`select ${commas(keyOf(order))} from (${LISTS[list]}) as held
+  return sql`select ${commas(keyOf(order))} from ${heldWith(list, [lead?.mark, isSearch ? notes : undefined])}
     left join ${startups} on ${eq(startups.id, heldId)}
-    ${lead && sql`cross join lateral (select ${lead.value} as lead offset 0) as ranked`}
-    ${isSearch ? sql`left join ${joinedMark(notes)} on true` : undefined}
+    ${lead && sql`cross join lateral (select ${lead.value} as lead) as ranked`}
     where ${and(isLater, isSearch ? matchesSearch : undefined)}
     order by ${orderOf(order)} limit ${OWN_PAGE_LIMIT}`;
 }

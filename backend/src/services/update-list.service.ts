@@ -2,12 +2,12 @@ import type { Page } from '@founder-video/contract';
 import { and, eq, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
-import { likes, media, startups, updates, users } from '../db/schema';
+import { blocks, likes, media, startups, updates, users } from '../db/schema';
 import { olderThanCursor, OWN_PAGE_LIMIT, readTimeCursor, toPage } from '../utils/paging';
 import { found } from '../utils/refusal';
 import type { ShownMedia } from '../views/media.view';
 import type { Viewer } from './session.service';
-import { hasBlocked, startupIsLive } from './visibility';
+import { startupIsLive } from './visibility';
 
 export const viewerId = sql.placeholder('viewerId');
 const id = sql.placeholder('id');
@@ -17,7 +17,12 @@ export const viewerValues = (viewer: Viewer): Record<string, unknown> => ({
   teamId: viewer.startupId,
 });
 
-export const updateIsShown = sql`${not(updates.removed)} and ${not(hasBlocked(viewerId, updates.authorId))}`;
+// Read once, rather than looked up for every update that a list passes over.
+const blockedIds = sql`array(select ${blocks.blockedId} from ${blocks}
+  where ${eq(blocks.blockerId, viewerId)})`;
+
+export const updateIsShown = sql`${not(updates.removed)}
+  and (${updates.authorId} = any(${blockedIds})) is not true`;
 
 const startupIsOpen = or(startupIsLive, eq(startups.id, sql.placeholder('teamId')));
 
@@ -38,8 +43,8 @@ const attachedMedia = sql<ShownMedia[] | null>`(
     'placeholder', ${media.placeholder}) order by ${media.position})
   from ${media} where ${eq(media.updateId, updates.id)})`;
 
-/** Fills in the updates that `keys` picks as rows `(at, id)`, so only one page is ever joined. */
-export const updatesPickedBy = (keys: SQL) =>
+/** Fills in a page of the updates that `keys` picks as rows `(at, id)`, and that meet `condition`. */
+export const updatesPickedBy = (keys: SQL, condition?: SQL) =>
   prepared((db) =>
     db
       .select({
@@ -63,7 +68,9 @@ export const updatesPickedBy = (keys: SQL) =>
       .from(sql`(${keys}) picked`)
       .innerJoin(updates, sql`${updates.id} = picked.id`)
       .innerJoin(startups, eq(startups.id, updates.startupId))
-      .orderBy(sql`picked.at desc, picked.id desc`),
+      .where(condition)
+      .orderBy(sql`picked.at desc, picked.id desc`)
+      .limit(OWN_PAGE_LIMIT),
   );
 
 type UpdateQuery = ReturnType<typeof updatesPickedBy>;
@@ -110,16 +117,14 @@ export async function listStartupUpdates(
   return page;
 }
 
-const likedWhere = (condition: SQL) =>
-  updatesPickedBy(sql`
-  select ${likes.createdAt} as at, ${likes.updateId} as id from ${likes}
-  where ${eq(likes.userId, viewerId)} and ${olderThanCursor(likes.createdAt, likes.updateId)}
-    and (select ${updateIsShown} and ${startupIsLive} and ${condition}
-      from ${updates} join ${startups} on ${eq(startups.id, updates.startupId)}
-      where ${eq(updates.id, likes.updateId)})
-  order by 1 desc, 2 desc limit ${OWN_PAGE_LIMIT}`);
+const likedWhere = (condition?: SQL) =>
+  updatesPickedBy(
+    sql`select ${likes.createdAt} as at, ${likes.updateId} as id from ${likes}
+      where ${eq(likes.userId, viewerId)} and ${olderThanCursor(likes.createdAt, likes.updateId)}`,
+    and(updateIsShown, startupIsLive, condition),
+  );
 
-const likedUpdates = likedWhere(sql`true`);
+const likedUpdates = likedWhere();
 /** Every word of the search is somewhere in the startup's name or the text. */
 const foundLikedUpdates = likedWhere(sql`not exists (
   select from regexp_split_to_table(fold_text(${sql.placeholder('q')}), '\\s+') as word

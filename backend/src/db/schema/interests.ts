@@ -29,7 +29,8 @@ export const follows = pgTable(
   (t) => [
     primaryKey({ columns: [t.userId, t.startupId] }),
     index().on(t.userId, t.createdAt, t.startupId),
-    index().on(t.startupId, t.userId),
+    // With the date between them, or it would also serve one person's look-ups, from scattered pages.
+    index().on(t.startupId, t.createdAt, t.userId),
   ],
 );
 
@@ -66,7 +67,10 @@ export const notes = pgTable(
     /** Folded once here, rather than for each of a person's notes on every search. */
     searchText: text().generatedAlwaysAs(sql`fold_text(text)`),
   },
-  (t) => [primaryKey({ columns: [t.userId, t.startupId] })],
+  (t) => [
+    primaryKey({ columns: [t.userId, t.startupId] }),
+    index().on(t.userId, t.updatedAt, t.startupId),
+  ],
 );
 
 export const seenPitches = pgTable('seen_pitches', personAndStartup(), (t) => [

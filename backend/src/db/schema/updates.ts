@@ -30,7 +30,8 @@ export const updates = pgTable(
   },
   (t) => [
     unique().on(t.authorId, t.clientId),
-    index().on(t.startupId, t.createdAt, t.id),
+    // With all that decides whether one is shown, so that the Feed is ranked from the index alone.
+    index('updates_of_startup_index').on(t.startupId, t.createdAt, t.id, t.removed, t.authorId),
     index().on(t.createdAt, t.id),
   ],
 );
