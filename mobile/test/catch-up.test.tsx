@@ -3,11 +3,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { queryClient } from '@/services/queryClient';
 import { killApp, phone, renderApp, server } from './support/app';
+import { expectGone, press } from './support/controls';
 
 const at = ({ id }, body?) => ({ params: { id }, body });
 const written = (text) => ({ clientId: randomUUID(), text });
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
-const expectGone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 test('a thread that was paged back fetches what it missed, and not its history again', async () => {
   const startup = await server.startup();
@@ -72,15 +71,15 @@ test('a like made offline is Pending, and then found by a search of Liked update
   await screen.findByText('We hired.');
 
   phone.setOnline(false);
-  await press('button', 'Like, 0 likes');
+  await press('Like, 0 likes');
   await screen.findByText(WORDING.pending);
   phone.setOnline(true);
   await expectGone(WORDING.pending);
 
-  await press('tab', 'My interests');
-  await press('tab', 'Liked updates');
+  await press('My interests', 'tab');
+  await press('Liked updates', 'tab');
   await screen.findByText('We hired.');
-  await press('button', 'Search');
+  await press('Search');
   fireEvent.changeText(await screen.findByLabelText('Search liked updates'), 'koln');
   await expectGone('We hired.');
   await screen.findByText('We opened in Köln.');
@@ -93,14 +92,14 @@ test('product news whose answer was lost goes out once, also when it is sent aga
   fireEvent.changeText(await screen.findByLabelText('Title'), 'Only once');
   fireEvent.changeText(screen.getByLabelText('Text'), 'Captions are here.');
   await server.addFault({ fault: 'drop-answer', match: 'POST .*/announcements', times: 1 });
-  await press('button', 'Send news');
-  await press('button', 'Send');
+  await press('Send news');
+  await press('Send');
   await screen.findByText(/^Can't reach the server/);
   killApp();
 
   await renderApp({ url: '/staff/news' });
-  await press('button', 'Send news');
-  await press('button', 'Send');
+  await press('Send news');
+  await press('Send');
   await screen.findByRole('heading', { name: 'Only once' });
   expect(await server.sql('select title from announcements')).toEqual([{ title: 'Only once' }]);
 });

@@ -6,6 +6,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { signOut } from '@/services/signOut';
 import { killApp, phone, renderApp, server } from './support/app';
+import { press } from './support/controls';
 import { files, PhoneFormData, reads } from './support/phoneFiles';
 
 jest.mock('expo-file-system', () => require('./support/phoneFiles'));
@@ -62,7 +63,6 @@ beforeEach(() => {
   files.set('file:///cache/resized', demoFile('update-2-1/poster.webp'));
 });
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const keptFiles = () => [...files.keys()].filter((uri) => uri.includes('/documents/'));
 
 async function openCompose() {

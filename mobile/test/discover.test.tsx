@@ -7,9 +7,9 @@ import { findPagedItem } from '@/services/routeCache';
 import { signOut } from '@/services/signOut';
 import { useLink } from '@/store/link';
 import { enterPasscode, phone, renderApp, server } from './support/app';
+import { press } from './support/controls';
 
 const playing = () => [...players].filter((player) => player.playing);
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function swipe(translationY) {
   fireGestureHandler(getByGestureTestId('pager'), [

@@ -2,12 +2,11 @@ import { WORDING } from '@founder-video/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { killApp, phone, renderApp, server } from './support/app';
+import { expectGone, press } from './support/controls';
 
 const at = ({ id }, body?) => ({ params: { id }, body });
 const written = (text) => ({ clientId: randomUUID(), text });
 const button = (name) => screen.findByRole('button', { name });
-const press = async (name) => fireEvent.press(await button(name));
-const expectGone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 const type = async (text) =>
   fireEvent.changeText(await screen.findByLabelText('Write a comment'), text);
 

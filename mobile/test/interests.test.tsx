@@ -3,9 +3,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform, Share } from 'react-native';
 import { killApp, phone, renderApp, server } from './support/app';
+import { press } from './support/controls';
 
 const at = ({ id }, body?) => ({ params: { id }, body });
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 const expectHeld = (investor, startup, held) =>
   waitFor(async () =>
     expect((await investor.call('getStartup', at(startup))).mine).toMatchObject(held),
@@ -19,25 +19,25 @@ test('a profile shows every section, and takes a follow, a rating and an interes
   }
 
   await server.addFault({ fault: 500, match: 'PUT .*/follow', times: 1 });
-  await press('button', 'Follow');
+  await press('Follow');
   expect(screen.getByRole('button', { name: 'Following' })).toBeTruthy();
   await screen.findByText(/^Couldn't follow Birch\./);
   await screen.findByRole('button', { name: 'Follow' });
 
-  await press('radio', '4 stars');
-  await press('button', "I'd fund this");
-  await press('radio', 'Very interested');
-  await press('button', 'Save');
+  await press('4 stars', 'radio');
+  await press("I'd fund this");
+  await press('Very interested', 'radio');
+  await press('Save');
   await expectHeld(investor, startup, { following: false, stars: 4, level: 'very_interested' });
 
   // The server carries this one out, so the app must end up showing it despite the error.
   await server.addFault({ fault: 'drop-answer', match: 'PUT .*/rating' });
-  await press('radio', '2 stars');
+  await press('2 stars', 'radio');
   await screen.findByText(/^Couldn't save your rating of Birch\./);
   await screen.findByRole('radio', { name: '2 stars', checked: true });
 
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  await press('button', 'Share');
+  await press('Share');
   expect(share.mock.calls[0][0][Platform.OS === 'ios' ? 'url' : 'message']).toMatch(
     new RegExp(`^http.*/startups/${startup.id}$`),
   );
@@ -55,9 +55,9 @@ test('offline after a restart, My interests shows what was saved, and a note wai
   phone.setOnline(false);
   await renderApp({ url: '/interests' });
   await screen.findByText(WORDING.offline);
-  await press('tab', "I'd fund this");
+  await press("I'd fund this", 'tab');
   await screen.findByRole('link', { name: /^Cedar, .*Curious/ });
-  await press('button', 'Edit Cedar');
+  await press('Edit Cedar');
   fireEvent.changeText(await screen.findByLabelText('Private note'), 'Ask about margins ');
   await screen.findByRole('link', {
     name: /, Ask about margins$/,
@@ -80,18 +80,18 @@ test('a note that is too long is kept until it is shortened, and saved when its 
   const [startup, investor] = [await server.startup(), await server.investor()];
   const [url, tooLong] = [`/startups/${startup.id}`, 'a'.repeat(LIMITS.note + 1)];
   await renderApp({ as: investor, url });
-  await press('button', 'Add a private note');
+  await press('Add a private note');
   fireEvent.changeText(await screen.findByLabelText('Private note'), tooLong);
   await screen.findByText(/at most 2,000 characters/);
   await waitFor(() => expect(phone.disk.get('drafts')).toContain(tooLong));
 
   killApp();
   await renderApp({ url });
-  await press('button', 'Add a private note');
+  await press('Add a private note');
   fireEvent.changeText(await screen.findByDisplayValue(tooLong), 'Short');
   act(() => router.replace('/interests'));
   await expectHeld(investor, startup, { note: 'Short' });
-  await press('button', 'Your notes');
+  await press('Your notes');
   await screen.findByRole('link', { name: /, Short$/ });
 });
 
@@ -104,11 +104,11 @@ test('a suspended startup has no profile, and can still be unfollowed', async ()
 
   fireEvent.press(row);
   await screen.findByText('This startup is not available');
-  await press('button', 'Go back');
-  await press('button', /^Rowan, .*Unavailable/);
-  await press('button', 'Unfollow');
+  await press('Go back');
+  await press(/^Rowan, .*Unavailable/);
+  await press('Unfollow');
   await screen.findByText("This can't be undone while Rowan is unavailable.");
-  await press('button', 'Unfollow');
+  await press('Unfollow');
   await waitFor(async () => expect((await investor.call('listFollowing')).items).toEqual([]));
 });
 

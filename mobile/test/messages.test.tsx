@@ -2,11 +2,10 @@ import { LIMITS, READ_ONLY_REASONS, WORDING } from '@founder-video/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { killApp, phone, renderApp, server } from './support/app';
+import { expectGone, press } from './support/controls';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const type = async (text) =>
   fireEvent.changeText(await screen.findByLabelText('Write a message'), text);
-const gone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 const message = (id, text) => ({ params: { id }, body: { clientId: randomUUID(), text } });
 
 async function converse(investorValues = {}) {
@@ -42,7 +41,7 @@ test('a first message written offline survives a killed app, and opens the conve
   await renderApp({ url: '/messages' });
   fireEvent.press(await screen.findByRole('link', { name: /Pending, Which firms\?/ }));
   act(() => phone.setOnline(true));
-  await gone(/Pending/);
+  await expectGone(/Pending/);
   await screen.findByText('Which firms?');
 
   const [{ id }] = (await founder.call('listConversations')).items;
@@ -64,7 +63,7 @@ test('an anonymous draft that names its writer, or is too long, is held back wit
   await press('Send');
   await screen.findByText(/your name and a phone number/);
   await press('Keep editing');
-  await gone('Keep editing');
+  await expectGone('Keep editing');
   expect(screen.getByLabelText('Write a message')).toHaveDisplayValue(draft);
   expect(await texts()).toEqual(['Hello']);
 
@@ -122,7 +121,7 @@ test("a name hidden while the founder's phone was away is gone on its return, an
 
   await investor.call('closeAccount', { body: { confirm: 'CLOSE' } });
   await screen.findByText('This conversation is not available');
-  await gone('Hello');
+  await expectGone('Hello');
 });
 
 test('a message is reported from its menu, and a failed report keeps its note', async () => {

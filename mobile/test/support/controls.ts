@@ -10,6 +10,9 @@ export async function press(name: string | RegExp, role = 'button') {
 export const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
+export const expectGone = (text: string | RegExp) =>
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+
 export async function pickBirthDate(date: Date) {
   const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   await press(/^Birth date/);
