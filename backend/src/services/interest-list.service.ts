@@ -11,12 +11,19 @@ import { and, eq, gt, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { literal, prepared } from '../db/prepared';
-import { follows, fundInterests, media, notes, ratings, startups, updates } from '../db/schema';
+import {
+  follows,
+  fundInterests,
+  media,
+  notes,
+  ratings,
+  startups,
+  updates,
+  type OwnTable,
+} from '../db/schema';
 import { cursorTime, FIRST_ID, LAST_ID, OWN_PAGE_LIMIT, readCursor, toPage } from '../utils/paging';
 import type { InterestRow } from '../views/interest.view';
 import { startupIsLive } from './visibility';
-
-type OwnTable = typeof follows | typeof ratings | typeof fundInterests | typeof notes;
 
 const { placeholder } = sql;
 const viewerId = placeholder('viewerId');

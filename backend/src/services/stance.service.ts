@@ -2,13 +2,11 @@ import type { FundLevel } from '@founder-video/contract';
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
-import { follows, fundInterests, notes, ratings, startups } from '../db/schema';
+import { follows, fundInterests, notes, ratings, startups, type OwnTable } from '../db/schema';
 import { found } from '../utils/refusal';
 import { startupIsLive, stillActive } from './visibility';
 
 export type Pair = { userId: string; startupId: string };
-
-type OwnTable = typeof follows | typeof ratings | typeof fundInterests | typeof notes;
 
 const { placeholder } = sql;
 

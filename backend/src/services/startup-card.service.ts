@@ -1,12 +1,19 @@
 import type { FundLevel, Stance } from '@founder-video/contract';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { follows, fundInterests, media, notes, ratings, startups } from '../db/schema';
+import {
+  follows,
+  fundInterests,
+  media,
+  notes,
+  ratings,
+  startups,
+  type OwnTable,
+} from '../db/schema';
 
 type ViewerId = SQLWrapper | string;
-type OwnTable = typeof follows | typeof ratings | typeof fundInterests | typeof notes;
 
 /** The viewer's own marks on the selected startup: a primary-key look-up each. */
-export function stanceColumns(viewerId: ViewerId): { [Key in keyof Stance]: SQL<Stance[Key]> } {
+function stanceColumns(viewerId: ViewerId): { [Key in keyof Stance]: SQL<Stance[Key]> } {
   const own = <Value>(value: SQLWrapper, table: OwnTable) =>
     sql<Value>`(select ${value} from ${table}
       where ${and(eq(table.userId, viewerId), eq(table.startupId, startups.id))})`;

@@ -73,6 +73,9 @@ export const notes = pgTable(
   ],
 );
 
+/** A table of one person's marks on startups. */
+export type OwnTable = typeof follows | typeof ratings | typeof fundInterests | typeof notes;
+
 export const seenPitches = pgTable('seen_pitches', personAndStartup(), (t) => [
   primaryKey({ columns: [t.userId, t.startupId] }),
 ]);
